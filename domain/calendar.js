@@ -1,0 +1,65 @@
+import { tzOffset } from '@date-fns/tz';
+
+// Calendar dates are `YYYY-MM-DD` text. The arithmetic runs in UTC, so no time zone can shift one.
+
+export const DAY_MS = 86_400_000;
+
+const dateAt = (epochMs) => new Date(epochMs).toISOString().slice(0, 10);
+
+export const isCalendarDate = (text) =>
+  /^\d{4}-\d\d-\d\d$/.test(text) &&
+  !Number.isNaN(Date.parse(text)) &&
+  dateAt(Date.parse(text)) === text;
+
+export const isTimeZone = (name) => {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+  } catch {
+    return false;
+  }
+};
+
+/** The `date` and the `HH:MM` `time` that a clock in the time zone shows at an instant. */
+export const wallClock = (timeZone, instant = Date.now()) => {
+  const moment = new Date(instant);
+  const shifted = new Date(moment.getTime() + tzOffset(timeZone, moment) * 60_000).toISOString();
+  return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
+};
+
+export const todayIn = (timeZone) => wallClock(timeZone).date;
+
+export const addDays = (date, days) => dateAt(Date.parse(date) + days * DAY_MS);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** Monday to Sunday, as `{ from, to }`. Every period includes its last day. */
+export const weekOf = (date) => {
+  const from = addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+  return { from, to: addDays(from, 6) };
+};
+
+export const monthOf = (date) => date.slice(0, 7);
+
+export const addMonths = (month, count) => {
+  const [year, number] = month.split('-').map(Number);
+  return monthOf(dateAt(Date.UTC(year, number - 1 + count)));
+};
+
+export const monthPeriod = (month) => ({
+  from: `${month}-01`,
+  to: addDays(`${addMonths(month, 1)}-01`, -1),
+});
+
+/** A period cut at each month's end, as `{ month, from, to }`. */
+export const monthsOfPeriod = ({ from, to }) => {
+  const months = [];
+  for (let month = monthOf(from); month <= monthOf(to); month = addMonths(month, 1)) {
+    const whole = monthPeriod(month);
+    months.push({
+      month,
+      from: whole.from < from ? from : whole.from,
+      to: whole.to > to ? to : whole.to,
+    });
+  }
+  return months;
+};

@@ -1,0 +1,86 @@
+// What the product says when it refuses something, in English, by code. The server sends these
+// words, and the app shows them or their translation.
+
+export const PROBLEMS = {
+  invalid_input: 'Some fields need correcting: {{summary}}',
+  malformed_request: 'The request could not be read: {{cause}}',
+  too_large: 'That is too large. The limit is {{limit}}',
+  wrong_login: 'Wrong e-mail or password',
+  not_signed_in: 'Sign in to continue',
+  too_many_attempts: 'Too many failed sign-ins. Try again in {{minutes}} minutes',
+  invalid_invite: 'This link has expired or has been used. Ask your manager for a new one',
+  deactivated: 'Your account has been deactivated',
+  forbidden: 'Your role does not allow this',
+  not_found: 'Not found, or no longer yours to see',
+  id_in_use: 'This id was already used for something else',
+  email_in_use: 'This e-mail address is already in use',
+  sku_in_use: 'Another item already has the SKU {{sku}}',
+  last_manager: 'The company needs at least one active manager',
+  company_not_set_up: 'Finish the company setup first',
+  currency_fixed: 'The currency cannot change once an order exists',
+  record_inactive: '{{name}} has been deactivated',
+  order_closed: 'This order is closed and cannot change',
+  order_not_started: 'Start the order first',
+  order_needs_assignee: 'A started order can be reassigned, but not unassigned',
+  order_too_large: 'An order holds at most {{lines}} lines and a subtotal of {{subtotal}}',
+  line_cancelled: 'This line has been cancelled',
+  not_enough_stock: 'Not enough stock: {{item}}',
+  stock_too_large: 'An item’s quantity cannot exceed {{max}}',
+  signature_missing: 'The customer must sign before the order can be completed',
+  signature_outdated: 'The order has changed since it was signed. The customer must sign again',
+  signature_blank: 'The signature is blank, or only a tap',
+  signature_unreadable: 'The signature is not a readable PNG image',
+  time_overlap: 'This overlaps the entry from {{start}} to {{end}}',
+  import_refused: 'Nothing was imported: {{summary}}',
+  storage_full: 'The server’s disk is full. Nothing was saved',
+  database_unavailable: 'The database is not answering. Try again shortly',
+  server_error: 'Something went wrong on the server',
+};
+
+export const FIELD_PROBLEMS = {
+  required: 'Required',
+  unknown_field: 'Not a field of this request',
+  not_text: 'Must be text',
+  too_long: 'At most {{max}} characters',
+  too_short: 'At least {{min}} characters',
+  control_character: 'Holds a hidden control character',
+  unprintable:
+    'The service record cannot print {{character}}. It prints Latin, Greek and Cyrillic letters and common symbols',
+  not_a_number: 'Must be a number, such as 1.5',
+  ambiguous_number: '{{text}} could mean two things. Type {{whole}} or {{fraction}}',
+  not_a_whole_number: 'Must be a whole number',
+  too_many_decimals: 'At most {{places}} decimals',
+  too_small: 'Must be at least {{min}}',
+  too_big: 'Must be at most {{max}}',
+  not_positive: 'Must be more than 0',
+  zero: 'Must not be 0',
+  not_a_boolean: 'Must be true or false',
+  not_a_choice: 'Must be one of: {{choices}}',
+  not_an_id: 'Must be a UUID',
+  not_an_id_list: 'Must be a list of 1 to {{max}} UUIDs',
+  not_an_email: 'Must be an e-mail address',
+  not_a_date: 'Must be a real date, as YYYY-MM-DD',
+  not_a_month: 'Must be a month, as YYYY-MM',
+  not_a_clock_time: 'Must be a time, as HH:MM',
+  not_an_instant: 'Must be a date and time, such as 2027-01-31T09:30:00Z',
+  not_a_time_zone: 'Must be a time zone, such as Europe/Madrid',
+  not_a_currency: 'Must be a three-letter currency code, such as EUR',
+  not_a_cursor: 'Must be a cursor that this list gave out',
+  other_customers_device: 'This device belongs to another customer',
+  wrong_password: 'This is not your current password',
+  end_not_after_start: 'The end must be after the start',
+  span_too_long: 'An entry may not exceed {{hours}} hours',
+  break_too_long: 'The break must be shorter than the entry',
+  period_reversed: 'The period ends before it starts',
+  period_too_long: 'A report covers at most {{years}} years',
+};
+
+export const fillIn = (template, params = {}) =>
+  template.replace(/{{(\w+)}}/g, (_, name) => params[name]);
+
+/** One field's entry in an error's `fields`. */
+export const fieldProblem = (code, params) => ({
+  code,
+  message: fillIn(FIELD_PROBLEMS[code], params),
+  ...(params && { params }),
+});

@@ -1,0 +1,100 @@
+import { object } from 'yup';
+import { LIMITS } from '../limits.js';
+import { ORDER_STATUSES, ORDER_VIEWS, PRIORITIES } from '../orderStatus.js';
+import {
+  blankable,
+  choice,
+  date,
+  filled,
+  filter,
+  flag,
+  id,
+  idList,
+  instant,
+  kmRate,
+  lineQuantity,
+  name,
+  note,
+  optional,
+  price,
+  required,
+  text,
+} from './fields.js';
+import { periodFilters, periodRule, searchQuery } from './lists.js';
+
+const orderFields = object({
+  customer_id: required(id()),
+  device_id: required(id()),
+  description: required(note({ printed: true })),
+  priority: filled(choice(PRIORITIES)),
+  due_date: required(date()),
+  assignee_id: optional(id()),
+  is_warranty: flag(),
+  parts_allowed: flag(),
+  work_note: blankable(note({ printed: true })),
+});
+
+/** A change sent again under the same `change_id` is made once. */
+export const changeSchema = object({ change_id: id(), queued_at: optional(instant()) });
+
+export const newOrderSchema = orderFields.shape({ id: id() });
+
+export const orderChangeSchema = orderFields.partial().concat(changeSchema);
+
+export const reasonSchema = changeSchema.shape({ reason: required(note()) });
+
+export const orderBatchSchema = object({ order_ids: required(idList(LIMITS.ordersPerBatch)) });
+
+export const reassignSchema = orderBatchSchema.shape({ assignee_id: required(id()) });
+
+const newLine = object({ id: id(), queued_at: optional(instant()) });
+const newPricedLine = newLine.shape({
+  qty: required(lineQuantity()),
+  unit_price: optional(price()),
+});
+
+export const newLineSchemas = {
+  parts: newPricedLine.shape({ item_id: required(id()) }),
+  services: newPricedLine.shape({ service_id: required(id()) }),
+  travel: newLine.shape({ km: required(lineQuantity()), rate: optional(kmRate()) }),
+};
+
+const quantityChange = changeSchema.shape({ qty: required(lineQuantity()) });
+
+export const lineChangeSchemas = {
+  parts: quantityChange,
+  services: quantityChange,
+  travel: changeSchema.shape({ km: required(lineQuantity()) }),
+};
+
+export const signatureQuery = object({
+  covers: filter(text(LIMITS.nameLength)),
+  signed_at: filter(instant()),
+});
+
+export const signerSchema = object({ signer_name: required(name()) });
+
+export const completionSchema = signerSchema.shape({
+  signature_key: required(text(LIMITS.nameLength)),
+});
+
+export const orderQuery = searchQuery
+  .shape({
+    status: filter(choice(ORDER_STATUSES)),
+    priority: filter(choice(PRIORITIES)),
+    assignee: filter(id()),
+    customer_id: filter(id()),
+    device_id: filter(id()),
+    view: filter(choice(ORDER_VIEWS)),
+    ...periodFilters,
+    completed_from: filter(date()),
+    completed_to: filter(date()),
+  })
+  .meta({ rules: periodRule });
+
+export const workloadQuery = object({ date: filter(date()) });
+
+export const syncQuery = object({
+  cursor: filter(text(LIMITS.nameLength)),
+  watch: filter(idList(100)),
+});
