@@ -1,0 +1,38 @@
+import sharp from 'sharp';
+import { LIMITS } from '../../../domain/limits.js';
+import { isRealInk } from '../../../domain/signature.js';
+import { Problem } from '../problem.js';
+import { findInk } from './ink.js';
+
+// Left alone, sharp would also read SVG, TIFF and more, and keep recent images in memory.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['VipsForeignLoadPngBuffer'] });
+sharp.cache(false);
+
+const decode = async (bytes) => {
+  try {
+    return await sharp(bytes, { limitInputPixels: LIMITS.signaturePixels, ignoreIcc: true })
+      .ensureAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+  } catch (error) {
+    throw error.message.includes('pixel limit')
+      ? new Problem('too_large', { limit: `${LIMITS.signaturePixels / 1e6} megapixels` })
+      : new Problem('signature_unreadable');
+  }
+};
+
+/**
+ * Checks an uploaded signature, and gives the PNG to store: its ink in grey on white, cropped. A PDF
+ * takes a PNG without transparency as it is, so the image is never decoded again.
+ */
+export const readSignature = async (bytes) => {
+  const { data, info } = await decode(bytes);
+  const { grey, columns, rows, bounds } = findInk(data, info);
+  if (!isRealInk({ columns, rows, width: info.width })) throw new Problem('signature_blank');
+  return sharp(grey, { raw: { width: info.width, height: info.height, channels: 1 } })
+    .extract(bounds)
+    .toColourspace('b-w')
+    .png({ compressionLevel: 2 })
+    .toBuffer();
+};
