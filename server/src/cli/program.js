@@ -1,0 +1,36 @@
+import { Command } from 'commander';
+import { RELEASE } from '../release.js';
+import { addressOptions, companyOption, serveOptions, storeOptions } from './options.js';
+
+export const program = new Command(RELEASE.name)
+  .description(RELEASE.description)
+  .version(RELEASE.version)
+  .showHelpAfterError('Add --help to see how it is used.');
+
+/** A command's module loads only when it runs, so that a server holds no more than it needs. */
+const command = (usage, description, options, load) => {
+  const added = program.command(usage).description(description);
+  options.forEach((option) => added.addOption(option));
+  return added.action(async (...args) => (await load())(...args));
+};
+
+command(
+  'serve',
+  'serve the API at / and the web app at /app/',
+  [...storeOptions(), ...addressOptions(), ...serveOptions()],
+  async () => (await import('./serve.js')).serve,
+);
+
+command(
+  'invite <email>',
+  'print a link that founds a company, adds a manager or resets a password',
+  [...storeOptions(), companyOption('join this company as a manager'), ...addressOptions()],
+  async () => (await import('./invite.js')).invite,
+);
+
+command(
+  'demo',
+  'serve a sample company from a temporary folder',
+  addressOptions(),
+  async () => (await import('./demo.js')).demo,
+);
