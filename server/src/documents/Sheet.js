@@ -1,17 +1,10 @@
 import PDFDocument from 'pdfkit';
-import { firstUnprintable } from '../../../domain/printable.js';
-import { FONTS } from './fonts.js';
+import { toBytes } from 'pdfkit/output';
 import { PAGE } from './look.js';
 import { wrapText } from './wrapText.js';
 
 const codePointOf = (character) =>
   `[U+${character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}]`;
-
-// Forms refuse what the font lacks. Should any get through, it is spelt out and not left as a box.
-const printable = (text) =>
-  firstUnprintable(text)
-    ? text.replace(/./gsu, (letter) => (firstUnprintable(letter) ? codePointOf(letter) : letter))
-    : text;
 
 const heightOf = (lines) => lines.reduce((height, { style }) => height + style.leading, 0);
 
@@ -21,16 +14,18 @@ export const tallest = (columns) => Math.max(...columns.map(({ lines }) => heigh
 /** A PDF that is written from the top down. `y` is where the next thing goes. */
 export class Sheet {
   #document;
+  #typeface;
   #colour;
   y = PAGE.top;
   /** Draws what is repeated at the top of a further page, such as a table's headings. */
   onNewPage = null;
 
-  constructor({ title, author, language, createdAt }) {
+  constructor({ typeface, title, author, language, createdAt }) {
+    this.#typeface = typeface;
     this.#document = new PDFDocument({
       size: [PAGE.width, PAGE.height],
       margin: 0,
-      font: FONTS.regular,
+      font: typeface.regular,
       bufferPages: true,
       lang: language,
       info: { Title: title, Author: author, CreationDate: new Date(createdAt) },
@@ -38,12 +33,19 @@ export class Sheet {
   }
 
   #use({ font, size }) {
-    return this.#document.font(FONTS[font], size);
+    return this.#document.font(this.#typeface[font], size);
   }
 
   #paint(colour) {
     if (colour !== this.#colour) this.#document.fillColor(colour);
     this.#colour = colour;
+  }
+
+  // Forms refuse what the font lacks. Should any get through, it is spelt out and not left as a box.
+  #printable(text) {
+    const { canPrint } = this.#typeface;
+    if (canPrint(text)) return text;
+    return text.replace(/./gsu, (letter) => (canPrint(letter) ? letter : codePointOf(letter)));
   }
 
   measure(text, style) {
@@ -54,7 +56,7 @@ export class Sheet {
   column(box, ...paragraphs) {
     const lines = paragraphs.flatMap(([text, style]) =>
       text
-        ? wrapText(printable(text), box.width, (piece) => this.measure(piece, style)).map(
+        ? wrapText(this.#printable(text), box.width, (piece) => this.measure(piece, style)).map(
             (line) => ({ text: line, style }),
           )
         : [],
@@ -119,7 +121,7 @@ export class Sheet {
   }
 
   /** Calls `decorate(number, count)` on every page, now that the count is known, and gives the PDF. */
-  finish(decorate) {
+  async finish(decorate) {
     const { count } = this.#document.bufferedPageRange();
     for (let index = 0; index < count; index += 1) {
       this.#document.switchToPage(index);
@@ -127,6 +129,6 @@ export class Sheet {
       decorate(index + 1, count);
     }
     this.#document.end();
-    return this.#document.read();
+    return Buffer.from((await toBytes(this.#document)).buffer);
   }
 }

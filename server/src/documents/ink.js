@@ -25,6 +25,14 @@ const contrast = (rgba, at, paper) => {
   return Math.max(colour * opacity, rgba[at + 3] - rgba[paper + 3]);
 };
 
+// Nearly every pixel is bare paper, so skipping it has a tight loop of its own.
+const nextMark = (pixels, paper, from) => {
+  const end = pixels.length;
+  let at = from;
+  while (at < end && pixels[at] === paper) at += 1;
+  return at;
+};
+
 const countMarked = (marks) => marks.reduce((count, mark) => count + mark, 0);
 
 /**
@@ -39,8 +47,11 @@ export const findInk = (rgba, { width, height }) => {
   const columns = new Uint8Array(width);
   const rows = new Uint8Array(height);
 
-  for (let at = 0; at < pixels.length; at += 1) {
-    if (pixels[at] === paper) continue;
+  for (
+    let at = nextMark(pixels, paper, 0);
+    at < pixels.length;
+    at = nextMark(pixels, paper, at + 1)
+  ) {
     const strength = contrast(rgba, at * 4, background * 4);
     grey[at] = 255 - strength;
     if (strength >= FAINTEST_INK) {

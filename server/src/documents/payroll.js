@@ -57,11 +57,12 @@ const writePeople = (sheet, people, { currency, words, formats }) => {
 };
 
 /** A month's hours and pay, one line a person. */
-export const renderPayroll = async ({ company, report }) => {
+export const renderPayroll = ({ company, report }) => {
   const words = WORDS[company.language].payroll;
   const formats = formatsFor(company);
   const details = {
     company,
+    content: report.people,
     title: words.title,
     reference: formats.month(report.month),
     note: words.created(formats.moment(report.created_at)),

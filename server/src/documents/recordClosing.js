@@ -19,7 +19,7 @@ const BAND_PADDING = 6;
 const writeTotals = (sheet, { company, order, words, formats }, top) => {
   const sums = [
     [words.subtotal, formats.money(order.subtotal)],
-    ...(order.is_warranty ? [[words.covered, `−${formats.money(order.subtotal)}`]] : []),
+    ...(order.is_warranty ? [[words.covered, `–${formats.money(order.subtotal)}`]] : []),
     [`${words.vat} ${formats.percent(order.vat_rate)}`, formats.money(order.vat)],
   ];
   sums.forEach(([label, amount], index) => {
@@ -44,11 +44,11 @@ export const layOutClosing = (sheet, record) => {
     [signature.signer_name, STYLES.strong],
     [words.signed(formats.moment(signature.signed_at)), STYLES.muted],
   );
-  const aboveSigner = STYLES.heading.leading + SIGNATURE_HEIGHT + SIGNER_GAP;
+  const aboveSigner = STYLES.heading.leading + SIGNATURE_HEIGHT + 1.5 * SIGNER_GAP;
 
   const write = () => {
     const top = sheet.y + GAP_ABOVE;
-    const imageTop = top + STYLES.heading.leading;
+    const imageTop = top + STYLES.heading.leading + SIGNER_GAP / 2;
     writeTotals(sheet, record, top);
     sheet.write(...heading(words.signature), SIGNER, top);
     sheet.image(signature.png, SIGNER, imageTop, SIGNATURE_HEIGHT, SIGNATURE_SCALE);

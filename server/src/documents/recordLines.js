@@ -4,7 +4,7 @@ import { FULL_WIDTH } from './stationery.js';
 import { figureWidth, tableBoxes, writeTable } from './table.js';
 
 const TABLE_GAP = 8;
-const LEAST_FIGURE_WIDTH = 68;
+const LEAST_FIGURE_WIDTH = 72;
 
 const describeLine = (line, kind, { words, formats }) => {
   const { quantity, price, amount } = LINE_FIELDS[kind];

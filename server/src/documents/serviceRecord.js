@@ -75,12 +75,13 @@ const writeNote = (sheet, title, text) => {
 };
 
 /** The PDF that the customer is handed for a completed order. */
-export const renderServiceRecord = async ({ company, order, signature }) => {
+export const renderServiceRecord = ({ company, order, signature }) => {
   const words = WORDS[company.language].record;
   const formats = formatsFor(company);
   const record = { company, order, signature, words, formats };
   const details = {
     company,
+    content: [order, signature.signer_name],
     title: words.title,
     reference: order.number,
     note: labelled(words.ordered, formats.date(order.order_date)),

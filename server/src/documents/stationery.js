@@ -1,5 +1,6 @@
 import { COLOURS, GUTTER, PAGE, STYLES, TEXT_WIDTH } from './look.js';
 import { Sheet } from './Sheet.js';
+import { typefaceFor } from './typefaces.js';
 import { WORDS } from './words.js';
 
 export const FULL_WIDTH = { x: PAGE.left, width: TEXT_WIDTH };
@@ -34,11 +35,12 @@ const writeLetterhead = (sheet, { company, title, reference, note }) => {
 
 /**
  * A document on the company's stationery: the letterhead, what `writeBody(sheet)` adds, and on every
- * page the disclaimer, the reference and the page number.
+ * page the disclaimer, the reference and the page number. `content` holds the text that will be printed.
  */
 export const onStationery = (details, writeBody) => {
-  const { company, title, reference, disclaimer, createdAt } = details;
+  const { company, content, title, reference, disclaimer, createdAt } = details;
   const sheet = new Sheet({
+    typeface: typefaceFor([company, content]),
     title: `${title} ${reference}`,
     author: company.name,
     language: company.language,
