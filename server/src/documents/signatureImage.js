@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { LIMITS } from '../../../domain/limits.js';
 import { isRealInk } from '../../../domain/signature.js';
 import { Problem } from '../problem.js';
+import { greyPng } from './greyPng.js';
 import { findInk } from './ink.js';
 
 // Left alone, sharp would also read SVG, TIFF and more, and keep recent images in memory.
@@ -22,17 +23,22 @@ const decode = async (bytes) => {
   }
 };
 
+const extractInk = async (bytes) => {
+  const { data, info } = await decode(bytes);
+  const { grey, columns, rows, bounds } = findInk(data, info);
+  if (!isRealInk({ columns, rows, width: info.width })) throw new Problem('signature_blank');
+  return greyPng(grey, info.width, bounds);
+};
+
+// Images take turns, since a decoded one is up to 16 MB and several at once are no quicker.
+let previous = Promise.resolve();
+
 /**
  * Checks an uploaded signature, and gives the PNG to store: its ink in grey on white, cropped. A PDF
  * takes a PNG without transparency as it is, so the image is never decoded again.
  */
-export const readSignature = async (bytes) => {
-  const { data, info } = await decode(bytes);
-  const { grey, columns, rows, bounds } = findInk(data, info);
-  if (!isRealInk({ columns, rows, width: info.width })) throw new Problem('signature_blank');
-  return sharp(grey, { raw: { width: info.width, height: info.height, channels: 1 } })
-    .extract(bounds)
-    .toColourspace('b-w')
-    .png({ compressionLevel: 2 })
-    .toBuffer();
+export const readSignature = (bytes) => {
+  const reading = previous.then(() => extractInk(bytes));
+  previous = reading.catch(() => {});
+  return reading;
 };
