@@ -38,9 +38,10 @@ export default [
   { ignores: ['server/web/', 'app/dist/', 'app/.expo/', 'data/', 'test-results/'] },
   js.configs.recommended,
   ...expo.filter((config) => !config.files).map((config) => ({ ...config, files: appFiles })),
+  // Expo's configuration brings its own instance of this plugin for the app's files.
+  { ignores: appFiles, plugins: { import: importPlugin } },
   {
     files: ['**/*.{js,jsx,cjs,mjs}'],
-    plugins: { import: importPlugin },
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
