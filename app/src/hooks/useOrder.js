@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { isId } from '../../../domain/schemas/fields.js';
+import { selectOrder } from '../store/cache/orderSelectors';
+import { openOrder } from '../store/sync/syncNow';
+import useOrderActions from './useOrderActions';
+import useSynced from './useSynced';
+
+const NOT_FOUND = { code: 'not_found' };
+
+/** One order with the user's unsent work applied, kept up to date by sync, and its actions. */
+const useOrder = (id) => {
+  const dispatch = useDispatch();
+  const order = useSelector((state) => selectOrder(state, id));
+  const { loading, error, refresh } = useSynced(
+    (state) => !isId(id) || state.cache.orders[id] || state.cache.watched.includes(id),
+  );
+
+  useEffect(() => {
+    if (isId(id)) dispatch(openOrder(id));
+  }, [dispatch, id]);
+
+  return {
+    order,
+    lines: order?.lines,
+    loading,
+    error: order || loading ? null : (error ?? NOT_FOUND),
+    refresh,
+    ...useOrderActions(id),
+  };
+};
+
+export default useOrder;

@@ -1,0 +1,23 @@
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { selectNotices, selectSyncedAt } from '../store/cache/cacheSlice';
+import { selectMyOrders } from '../store/cache/orderSelectors';
+import { selectNeedingAttention, selectWaiting } from '../store/outbox/attention';
+import { selectIsOnline } from '../store/sync/connectionSlice';
+import { syncNow } from '../store/sync/syncNow';
+
+const selectStatus = (state) => ({
+  isOnline: selectIsOnline(state),
+  isStorageFull: state.connection.isStorageFull,
+  lastSyncAt: selectSyncedAt(state),
+  waitingCount: selectWaiting(state).length,
+  attentionCount: selectNeedingAttention(state).length,
+  signedCount: selectMyOrders(state).filter((order) => order.finish).length,
+  noticeCount: Object.keys(selectNotices(state)).length,
+});
+
+const useSyncStatus = () => {
+  const dispatch = useDispatch();
+  return { ...useSelector(selectStatus, shallowEqual), syncNow: () => dispatch(syncNow()) };
+};
+
+export default useSyncStatus;

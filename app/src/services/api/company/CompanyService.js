@@ -1,0 +1,5 @@
+import { put } from '../requests';
+
+const CompanyService = { save: (body) => put('/company', body) };
+
+export default CompanyService;

@@ -1,0 +1,5 @@
+import { recordCalls } from '../requests';
+
+const CustomerService = recordCalls('/customers');
+
+export default CustomerService;

@@ -1,0 +1,5 @@
+import { get } from '../requests';
+
+const DashboardService = { get: () => get('/dashboard') };
+
+export default DashboardService;

@@ -1,0 +1,5 @@
+import { recordCalls } from '../requests';
+
+const DeviceService = recordCalls('/devices');
+
+export default DeviceService;

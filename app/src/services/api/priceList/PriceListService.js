@@ -1,0 +1,5 @@
+import { recordCalls } from '../requests';
+
+const PriceListService = recordCalls('/services');
+
+export default PriceListService;

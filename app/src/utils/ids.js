@@ -1,0 +1,10 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { getRandomValues } from 'expo-crypto';
+
+/** A version 4 UUID. Browsers withhold `randomUUID` from a page served over plain HTTP. */
+export const newId = () => {
+  const bytes = getRandomValues(new Uint8Array(16));
+  bytes[6] = (bytes[6] & 0x0f) | 0x40;
+  bytes[8] = (bytes[8] & 0x3f) | 0x80;
+  return bytesToHex(bytes).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+};

@@ -1,0 +1,22 @@
+/** Gives `run(task)`, which starts each task once the one before it has settled. */
+export const oneAtATime = () => {
+  let last = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = result.catch(() => {});
+    return result;
+  };
+};
+
+/** Like `oneAtATime`, but all the calls made while a task runs share a single next run. */
+export const sharingNextRun = () => {
+  const run = oneAtATime();
+  let next = null;
+  return (task) => {
+    next ??= run(() => {
+      next = null;
+      return task();
+    });
+    return next;
+  };
+};
