@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { switchNetwork } from './network';
+
+// Screens wait on a real server, perhaps on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
+
+// Answers from that server arrive when they arrive, outside any act() of a test.
+const logError = console.error;
+console.error = (...parts) => {
+  if (!/not wrapped in act|not configured to support act/.test(parts[0])) logError(...parts);
+};
+
+beforeEach(async () => {
+  switchNetwork(true);
+  await AsyncStorage.clear();
+});
