@@ -57,6 +57,7 @@ export const FIELD_PROBLEMS = {
   not_a_boolean: 'Must be true or false',
   not_a_choice: 'Must be one of: {{choices}}',
   not_an_id: 'Must be a UUID',
+  unknown_record: 'Not found',
   not_an_id_list: 'Must be a list of 1 to {{max}} UUIDs',
   not_an_email: 'Must be an e-mail address',
   not_a_date: 'Must be a real date, as YYYY-MM-DD',

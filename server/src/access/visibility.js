@@ -1,0 +1,49 @@
+import { fieldProblem } from '../../../domain/problems.js';
+import { isManager } from '../../../domain/roles.js';
+import { Problem } from '../problem.js';
+
+// The one place that decides which rows a user can see. Every read starts from `visible`.
+
+const assignedOrders = (db, user) => db.selectFrom('orders').where('assignee_id', '=', user.id);
+
+const everyRow = (query) => query;
+
+/** How each table is narrowed for technicians and providers. They see nothing of any other. */
+const FIELD_WORKER_VIEWS = {
+  orders: (query, { user }) => query.where('orders.assignee_id', '=', user.id),
+  customers: (query, { db, user }) =>
+    query.where('customers.id', 'in', assignedOrders(db, user).select('customer_id')),
+  devices: (query, { db, user }) =>
+    query.where('devices.id', 'in', assignedOrders(db, user).select('device_id')),
+  users: (query, { user }) => query.where('users.id', '=', user.id),
+  time_entries: (query, { user }) => query.where('time_entries.user_id', '=', user.id),
+  services: everyRow,
+  stock_items: everyRow,
+  stock_movements: everyRow,
+};
+
+export const companyRows = (context, table) =>
+  context.db.selectFrom(table).where(`${table}.company_id`, '=', context.company.id);
+
+/** A context without a user is the operator's, at the command line. */
+export const visible = (context, table) => {
+  const query = companyRows(context, table);
+  if (!context.user || isManager(context.user)) return query;
+  if (!FIELD_WORKER_VIEWS[table]) throw new Problem('forbidden');
+  return FIELD_WORKER_VIEWS[table](query, context);
+};
+
+/** A whole row, or 404. `field` names the input that held the id. */
+export const findVisible = (context, table, id, field) =>
+  visible(context, table)
+    .selectAll(table)
+    .where(`${table}.id`, '=', id)
+    .executeTakeFirstOrThrow(
+      () =>
+        new Problem('not_found', undefined, field && { [field]: fieldProblem('unknown_record') }),
+    );
+
+export const assertActive = (record) => {
+  if (!record.active) throw new Problem('record_inactive', { name: record.name ?? record.make });
+  return record;
+};

@@ -1,0 +1,18 @@
+import { companySchema } from '../../../domain/schemas/company.js';
+import { changeCompany, presentCompany } from './company.js';
+
+export default [
+  {
+    route: 'GET /company',
+    access: 'signed_in',
+    summary: 'The caller’s company',
+    handle: presentCompany,
+  },
+  {
+    route: 'PUT /company',
+    access: 'manager',
+    summary: 'Sets up or changes the company. Optional fields that are left out stay as they are',
+    body: companySchema,
+    write: (tx, { body }) => changeCompany(tx, body),
+  },
+];

@@ -1,0 +1,50 @@
+import Big from 'big.js';
+import { MONEY_PLACES, QUANTITY_PLACES } from '../../../domain/decimal.js';
+
+// Both databases store decimals as scaled integers, flags as 0 or 1 and documents as JSON text. A
+// column's name decides its type, in every table and in every alias.
+
+const scaled = (places, shownPlaces) => ({
+  store: (value) =>
+    Big(value)
+      .times(10 ** places)
+      .toNumber(),
+  load: (units) => {
+    const digits = String(Math.abs(units)).padStart(places + 1, '0');
+    const fraction = digits.slice(-places).replace(/0+$/, '').padEnd(shownPlaces, '0');
+    return `${units < 0 ? '-' : ''}${digits.slice(0, -places)}${fraction && `.${fraction}`}`;
+  },
+});
+
+const typed = (type, names) => names.split(' ').map((name) => [name, type]);
+
+const COLUMN_TYPES = new Map([
+  ...typed(scaled(MONEY_PLACES, MONEY_PLACES), 'price hourly_rate amount subtotal vat total'),
+  ...typed(scaled(MONEY_PLACES, MONEY_PLACES), 'travel_cost turnover earnings warranty_cost'),
+  ...typed(scaled(QUANTITY_PLACES, MONEY_PLACES), 'km_rate unit_price'),
+  ...typed(scaled(QUANTITY_PLACES, 0), 'qty reserved min_qty delta km vat_rate'),
+  ...typed(
+    { store: Number, load: Boolean },
+    'active set_up is_warranty parts_allowed late_lines cancelled',
+  ),
+  ...typed({ store: JSON.stringify, load: JSON.parse }, 'details people'),
+]);
+
+export const toColumn = (name, value) =>
+  value != null && COLUMN_TYPES.has(name) ? COLUMN_TYPES.get(name).store(value) : value;
+
+export const toRow = (values) =>
+  Object.fromEntries(Object.entries(values).map(([name, value]) => [name, toColumn(name, value)]));
+
+/** The Kysely plugin that turns every result back. `withoutPlugins()` reads rows as stored. */
+export const columnLoader = {
+  transformQuery: ({ node }) => node,
+  transformResult: async ({ result }) => {
+    for (const name in result.rows[0]) {
+      const type = COLUMN_TYPES.get(name);
+      if (!type) continue;
+      for (const row of result.rows) if (row[name] !== null) row[name] = type.load(row[name]);
+    }
+    return result;
+  },
+};

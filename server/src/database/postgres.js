@@ -1,0 +1,16 @@
+import { PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+const { INT8, NUMERIC } = pg.types.builtins;
+
+export const postgresDialect = (connectionString) => {
+  // Both types hold only whole numbers here, which pg would hand over as text.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(NUMERIC, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  // A lost connection fails its own query, and the pool replaces it. Unheard, it ends the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return new PostgresDialect({ pool });
+};

@@ -1,0 +1,63 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+
+// better-sqlite3 13 ships its binaries but needs Node 22.
+const DRIVER = parseInt(process.versions.node) < 22 ? 'better-sqlite3-node20' : 'better-sqlite3';
+const CACHED_STATEMENTS = 500;
+const LOCK_WAIT_MS = 30_000;
+
+class Driver extends SqliteDriver {
+  // A deferred transaction that turns into a write fails at once if another process has written.
+  async beginTransaction(connection, { accessMode }) {
+    const begin = accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+}
+
+class Adapter extends SqliteAdapter {
+  // Kysely would otherwise leave a failed migration half applied.
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+/** Kysely prepares every query anew, which costs as much as running it. */
+const withStatementCache = (database) => {
+  const statements = new Map();
+  return {
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    close: () => database.close(),
+    prepare: (sql) => {
+      if (statements.size > CACHED_STATEMENTS) statements.clear();
+      if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
+      return statements.get(sql);
+    },
+  };
+};
+
+/** SQLite gives its side files the mode of the main one. */
+const createPrivateFile = (dataDir) => {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const file = join(dataDir, 'boiler-service.sqlite');
+  closeSync(openSync(file, 'a', 0o600));
+  return file;
+};
+
+export const sqliteDialect = (dataDir) => {
+  const Database = createRequire(import.meta.url)(DRIVER);
+  const file = dataDir ? createPrivateFile(dataDir) : ':memory:';
+  const database = new Database(file, { timeout: LOCK_WAIT_MS });
+  database.pragma('journal_mode = WAL');
+  // In WAL mode the default does not sync each commit.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  const config = { database: withStatementCache(database) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new Driver(config),
+    createAdapter: () => new Adapter(),
+  });
+};

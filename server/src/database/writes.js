@@ -1,0 +1,51 @@
+import { v7 as newId } from 'uuid';
+import { wallClock } from '../../../domain/calendar.js';
+import { Problem } from '../problem.js';
+import { toRow } from './columns.js';
+
+// Phones ask for the rows of these tables that are newer than the revision they hold.
+const SYNCED_TABLES = new Set(['customers', 'services', 'stock_items', 'orders']);
+
+/** What every query function takes first: whose data it is, who asks, and when. */
+export const contextOf = (db, company, user) => {
+  const now = new Date().toISOString();
+  return { db, company, user, now, today: wallClock(company.time_zone, now).date };
+};
+
+/**
+ * Runs a write as one transaction. Its first statement locks the company's row and takes the next
+ * revision, so a company's writes run one at a time on any number of servers, and commit in the
+ * order of their revisions. Order numbers, stock, overlaps and sync all rely on that.
+ *
+ * A write that returns a Problem, rather than throwing it, commits before it is refused.
+ */
+export const writeForCompany = async (db, companyId, write, user = null) => {
+  const result = await db.transaction().execute(async (trx) => {
+    const company = await trx
+      .updateTable('companies')
+      .set((eb) => ({ revision: eb('revision', '+', 1) }))
+      .where('id', '=', companyId)
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new Problem('not_found'));
+    return write(contextOf(trx, company, user));
+  });
+  if (result instanceof Problem) throw result;
+  return result;
+};
+
+const stamped = (tx, table, values) =>
+  toRow(SYNCED_TABLES.has(table) ? { ...values, revision: tx.company.revision } : values);
+
+/** Adds a row to the company's data, and gives its id. */
+export const insert = async (tx, table, { id = newId(), ...values }) => {
+  const row = stamped(tx, table, { ...values, id, company_id: tx.company.id });
+  await tx.db.insertInto(table).values(row).execute();
+  return id;
+};
+
+export const update = (tx, table, id, values) =>
+  tx.db
+    .updateTable(table)
+    .set(stamped(tx, table, values))
+    .where('id', '=', id)
+    .execute();

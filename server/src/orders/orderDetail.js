@@ -1,0 +1,103 @@
+import { warrantyStatus } from '../../../domain/devices.js';
+import { LINE_FIELDS } from '../../../domain/lines.js';
+import { orderDigest, signatureCovers } from '../../../domain/signature.js';
+import { findVisible } from '../access/visibility.js';
+import { presentCustomer, presentDevice } from '../customers/present.js';
+import { deviceHistory, liveFields } from './orderList.js';
+import { timelineOf } from './timeline.js';
+
+const HISTORY_LENGTH = 20;
+
+export const presentLine = ({ id, order_id, kind, source_id, name, sku, unit, ...line }) => {
+  const { source, quantity, price, amount } = LINE_FIELDS[kind];
+  return {
+    id,
+    order_id,
+    ...(source && { [source]: source_id, name }),
+    ...(sku && { sku, unit }),
+    [quantity]: line.qty,
+    [price]: line.unit_price,
+    [amount]: line.amount,
+  };
+};
+
+export const liveLinesOf = async ({ db }, orderId) => {
+  const rows = await db
+    .selectFrom('order_lines')
+    .selectAll()
+    .where('order_id', '=', orderId)
+    .where('cancelled', '=', 0)
+    .orderBy('position')
+    .execute();
+  const lines = { parts: [], services: [], travel: [] };
+  for (const row of rows) lines[row.kind].push(presentLine(row));
+  return lines;
+};
+
+const rowById = ({ db }, table, id) =>
+  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+
+/** An order's row with all that its signature covers. */
+export const withSignedContent = async (context, order) => ({
+  ...order,
+  ...liveFields(context, order),
+  vat_rate: order.vat_rate ?? context.company.vat_rate,
+  customer: presentCustomer(await rowById(context, 'customers', order.customer_id)),
+  device: presentDevice(await rowById(context, 'devices', order.device_id), context.today),
+  ...(await liveLinesOf(context, order.id)),
+});
+
+/** An order's row with all that its service record prints. */
+export const withRecordContent = async (context, row) => {
+  const order = await withSignedContent(context, row);
+  const assignee = order.assignee_id && (await rowById(context, 'users', order.assignee_id));
+  return Object.assign(order, {
+    assignee: assignee && { id: assignee.id, name: assignee.name, role: assignee.role },
+    warranty_status: warrantyStatus(order.device, order.order_date),
+  });
+};
+
+/** The first trip of the last visit to the same site, whoever made it. */
+const lastKmTo = async ({ db }, device) => {
+  const trip = await db
+    .selectFrom('orders')
+    .innerJoin('devices', 'devices.id', 'orders.device_id')
+    .innerJoin('order_lines', 'order_lines.order_id', 'orders.id')
+    .select('order_lines.qty')
+    .where('orders.customer_id', '=', device.customer_id)
+    .where('completed_at', 'is not', null)
+    .where('site_address', '=', device.site_address)
+    .where('kind', '=', 'travel')
+    .where('cancelled', '=', 0)
+    .orderBy('completed_at', 'desc')
+    .orderBy('order_lines.position')
+    .limit(1)
+    .executeTakeFirst();
+  return trip?.qty ?? null;
+};
+
+/** An order with its record's content, as the API gives it. */
+export const presentOrder = async (context, content) => {
+  const {
+    position,
+    search_text,
+    signed_digest,
+    completed_on,
+    closed_at,
+    km,
+    travel_cost,
+    ...order
+  } = content;
+  const history = await deviceHistory(context, order.device_id, HISTORY_LENGTH);
+  return Object.assign(order, {
+    digest: order.digest ?? orderDigest(order),
+    signed:
+      order.status === 'completed' || (!!signed_digest && signatureCovers(signed_digest, order)),
+    device: { ...order.device, history },
+    last_km: await lastKmTo(context, order.device),
+    timeline: await timelineOf(context, order.id),
+  });
+};
+
+export const getOrder = async (context, id) =>
+  presentOrder(context, await withRecordContent(context, await findVisible(context, 'orders', id)));

@@ -1,0 +1,106 @@
+import { sql } from 'kysely';
+import { monthOf, monthPeriod } from '../../../domain/calendar.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { isDelayed, isOpen } from '../../../domain/orderStatus.js';
+import { totalsFromSubtotal } from '../../../domain/totals.js';
+import { visible } from '../access/visibility.js';
+import { RUNNING_LOW } from '../catalog/stockItems.js';
+import { filtered, pageOf, searched } from '../database/lists.js';
+
+export const OPEN = sql`orders.closed_at is null`;
+export const URGENT = sql`orders.priority = 'urgent'`;
+export const WAITING_FOR_MANAGER = sql`(hold_reason is not null or short_item is not null or late_lines = 1)`;
+
+export const dueBefore = (today) => sql`orders.due_date < ${today}`;
+
+export const completedIn = ({ from, to }) => sql`orders.completed_on between ${from} and ${to}`;
+
+export const completedThisMonth = (today) => completedIn(monthPeriod(monthOf(today)));
+
+const USES_LOW_STOCK = sql`exists (
+  select 1 from order_lines join stock_items on stock_items.id = order_lines.source_id
+  where order_lines.order_id = orders.id and order_lines.cancelled = 0 and ${RUNNING_LOW})`;
+
+/** The orders behind each of the dashboard's tiles. */
+const VIEWS = {
+  active: () => OPEN,
+  urgent: () => sql`${OPEN} and ${URGENT}`,
+  delayed: (today) => sql`${OPEN} and ${dueBefore(today)}`,
+  completed: completedThisMonth,
+  earnings: completedThisMonth,
+  km: completedThisMonth,
+  travel_cost: completedThisMonth,
+  low_stock: () => sql`${OPEN} and ${USES_LOW_STOCK}`,
+  attention: () => WAITING_FOR_MANAGER,
+};
+
+const ROW_COLUMNS = sql.raw(`orders.id, orders.position, number, status, priority, description,
+  due_date, orders.customer_id, device_id, assignee_id, is_warranty, subtotal, vat, total,
+  completed_at, pdf_key, hold_reason, short_item, late_lines, received_at,
+  customers.name as customer_name, customers.address, devices.type, devices.site_address,
+  users.name as assignee_name`);
+
+const orderRows = (context) =>
+  visible(context, 'orders')
+    .innerJoin('customers', 'customers.id', 'orders.customer_id')
+    .innerJoin('devices', 'devices.id', 'orders.device_id')
+    .leftJoin('users', 'users.id', 'orders.assignee_id')
+    .select(ROW_COLUMNS);
+
+/** What changes with no write to the order: it falls due, and while open it follows the VAT rate. */
+export const liveFields = ({ company, today }, order) => ({
+  delayed: isDelayed(order, today),
+  ...(isOpen(order) && totalsFromSubtotal(order.subtotal, company.vat_rate, order.is_warranty)),
+});
+
+const presentRow = (context, row) => {
+  const { position, customer_name, address, type, site_address, assignee_name, ...order } = row;
+  return Object.assign(order, liveFields(context, order), {
+    customer: { name: customer_name, address },
+    device: { type, site_address },
+    assignee: order.assignee_id && { name: assignee_name },
+  });
+};
+
+const presentRows = async (context, query) =>
+  (await query.execute()).map((row) => presentRow(context, row));
+
+export const listOrders = (context, query) => {
+  const rows = filtered(searched(orderRows(context), 'orders', query.q), [
+    ['status', '=', query.status],
+    ['priority', '=', query.priority],
+    ['assignee_id', '=', query.assignee],
+    ['orders.customer_id', '=', query.customer_id],
+    ['device_id', '=', query.device_id],
+    ['due_date', '>=', query.from],
+    ['due_date', '<=', query.to],
+    ['completed_on', '>=', query.completed_from],
+    ['completed_on', '<=', query.completed_to],
+  ]).$if(Boolean(query.view), (all) => all.where(VIEWS[query.view](context.today)));
+  const newestFirst = { by: ['orders.position'], direction: 'desc' };
+  return pageOf(rows, query, newestFirst, (row) => presentRow(context, row));
+};
+
+export const ordersById = (context, ids) =>
+  presentRows(context, orderRows(context).where('orders.id', 'in', ids));
+
+export const openOrdersWhere = (context, column, id) =>
+  presentRows(
+    context,
+    orderRows(context)
+      .where(`orders.${column}`, '=', id)
+      .where(OPEN)
+      .orderBy('orders.position')
+      .limit(LIMITS.pageSize),
+  );
+
+export const deviceHistory = (context, deviceId, limit) =>
+  presentRows(
+    context,
+    orderRows(context)
+      .select('work_note')
+      .where('device_id', '=', deviceId)
+      .where('completed_at', 'is not', null)
+      .orderBy('completed_at', 'desc')
+      .limit(limit),
+  );

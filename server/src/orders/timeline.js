@@ -1,0 +1,22 @@
+import { insert } from '../database/writes.js';
+
+/** `id` is the write's retry id, by which a phone sees that an order already holds that write. */
+export const recordEvent = (tx, orderId, kind, details = {}, id) =>
+  insert(tx, 'order_events', {
+    id,
+    order_id: orderId,
+    position: tx.company.revision,
+    at: tx.now,
+    user_id: tx.user.id,
+    kind,
+    details,
+  });
+
+export const timelineOf = ({ db }, orderId) =>
+  db
+    .selectFrom('order_events')
+    .innerJoin('users', 'users.id', 'order_events.user_id')
+    .select(['order_events.id', 'at', 'user_id', 'users.name as user_name', 'kind', 'details'])
+    .where('order_id', '=', orderId)
+    .orderBy('position')
+    .execute();
