@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+/** The layer above the screens that holds a dialog or a sheet. Android's Back closes it. */
+const Overlay = ({ onClose, children }) => {
+  useEffect(() => {
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
+    </Portal>
+  );
+};
+
+export default Overlay;

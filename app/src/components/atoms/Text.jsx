@@ -1,0 +1,37 @@
+import { StyleSheet, Text as NativeText } from 'react-native';
+import theme from '../../themes/theme';
+
+const BOLD_VARIANTS = ['heading', 'title', 'figure'];
+
+const Text = ({
+  variant = 'body',
+  bold = BOLD_VARIANTS.includes(variant),
+  color = 'text',
+  center,
+  style,
+  ...props
+}) => (
+  <NativeText
+    {...props}
+    style={[
+      styles[variant],
+      bold && styles.bold,
+      center && styles.center,
+      { color: theme.colors[color] ?? color },
+      style,
+    ]}
+  />
+);
+
+const sized = ([variant, fontSize]) => [
+  variant,
+  { fontSize, lineHeight: Math.round(fontSize * 1.35), fontFamily: theme.fonts.regular },
+];
+
+const styles = StyleSheet.create({
+  ...Object.fromEntries(Object.entries(theme.type).map(sized)),
+  bold: { fontFamily: theme.fonts.bold },
+  center: { textAlign: 'center' },
+});
+
+export default Text;

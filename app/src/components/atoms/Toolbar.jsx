@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import theme from '../../themes/theme';
+import IconButton from './IconButton';
+import Text from './Text';
+
+// The bar would otherwise take half of a small screen at the largest text sizes.
+const MAX_TEXT_SCALE = 1.4;
+
+/** `leading` and each of `actions` is `{ icon, label, onPress }`. */
+const Toolbar = ({ title, subtitle, leading, actions = [] }) => (
+  <SafeAreaView edges={['top', 'left', 'right']} style={styles.ground}>
+    <View style={styles.bar}>
+      {leading && <IconButton color="onDark" {...leading} />}
+      <View style={[styles.titles, !leading && styles.first]}>
+        <Text
+          role="heading"
+          variant="title"
+          color="onDark"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text
+            variant="caption"
+            color="onDarkMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions.filter(Boolean).map((action) => (
+        <IconButton key={action.label} color="onDark" {...action} />
+      ))}
+    </View>
+  </SafeAreaView>
+);
+
+const styles = StyleSheet.create({
+  ground: { backgroundColor: theme.colors.primary },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: theme.toolbarHeight,
+    paddingHorizontal: theme.space.xs,
+  },
+  titles: { flex: 1, paddingHorizontal: theme.space.xs },
+  first: { paddingLeft: theme.space.lg },
+});
+
+export default Toolbar;

@@ -1,0 +1,93 @@
+import { DrawerActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { FrameContext } from '../../context/frameContext';
+import { menuEntry } from '../../data/menu';
+import layoutStyles from '../../styles/layoutStyles';
+import theme from '../../themes/theme';
+import Toolbar from '../atoms/Toolbar';
+import ScrollBody from './ScrollBody';
+
+const useLeadingButton = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasMenuButton } = useContext(FrameContext);
+  const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
+  if (menuEntry(useRoute().name)) {
+    return hasMenuButton && { icon: 'menu', label: t('common.menu'), onPress: openMenu };
+  }
+  const goBack = () => navigation.goBack();
+  return navigation.canGoBack() && { icon: 'arrow-left', label: t('common.back'), onPress: goBack };
+};
+
+/**
+ * The frame of every screen: toolbar, banner, body and a `footer` that stays above the keyboard.
+ * A body that scrolls by itself sets `scroll={false}`; one that ends in a tab bar, which keeps clear
+ * of the home bar by itself, also sets `hasTabBar`.
+ */
+const Screen = ({
+  title,
+  subtitle,
+  leading,
+  actions,
+  footer,
+  scroll = true,
+  hasTabBar,
+  wide,
+  onRefresh,
+  children,
+}) => {
+  const navigation = useNavigation();
+  const { banner } = useContext(FrameContext);
+  const defaultLeading = useLeadingButton();
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Toolbar
+        title={title}
+        subtitle={subtitle}
+        leading={leading ?? defaultLeading}
+        actions={actions}
+      />
+      {banner}
+      <SafeAreaView
+        role="main"
+        edges={footer || hasTabBar ? ['left', 'right'] : ['left', 'right', 'bottom']}
+        style={layoutStyles.fill}
+      >
+        {scroll ? (
+          <ScrollBody wide={wide} onRefresh={onRefresh}>
+            {children}
+          </ScrollBody>
+        ) : (
+          children
+        )}
+      </SafeAreaView>
+      {Boolean(footer) && (
+        <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.footerGround}>
+          <View style={[layoutStyles.column, styles.footer]}>{footer}</View>
+        </SafeAreaView>
+      )}
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: theme.colors.background },
+  footerGround: {
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.divider,
+    backgroundColor: theme.colors.surface,
+  },
+  footer: {
+    gap: theme.space.sm,
+    paddingHorizontal: theme.space.lg,
+    paddingVertical: theme.space.md,
+  },
+});
+
+export default Screen;

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import theme from '../../themes/theme';
+import Icon from '../atoms/Icon';
+import IconButton from '../atoms/IconButton';
+import Text from '../atoms/Text';
+
+/** A white card under a navy title band. `flush` drops the padding, for rows that bring their own. */
+const Section = ({ title, icon, action, flush, style, children }) => (
+  <View style={[styles.section, style]}>
+    <View style={styles.band}>
+      {icon && <Icon name={icon} size={20} color="onDark" />}
+      <Text role="heading" aria-level={2} bold color="onDark" style={styles.title}>
+        {title}
+      </Text>
+      {action && <IconButton color="onDark" style={styles.action} {...action} />}
+    </View>
+    <View style={!flush && styles.body}>{children}</View>
+  </View>
+);
+
+const { colors, space } = theme;
+
+const styles = StyleSheet.create({
+  section: {
+    overflow: 'hidden',
+    borderRadius: theme.radius.md,
+    backgroundColor: colors.surface,
+    boxShadow: theme.shadow,
+  },
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.primary,
+  },
+  title: { flex: 1, paddingVertical: space.md },
+  action: { marginRight: -space.md },
+  body: { gap: space.md, padding: space.lg },
+});
+
+export default Section;

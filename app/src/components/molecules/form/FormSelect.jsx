@@ -1,0 +1,6 @@
+import Select from '../Select';
+import { useFormField } from './formContext';
+
+const FormSelect = ({ name, ...props }) => <Select {...useFormField(name)} {...props} />;
+
+export default FormSelect;

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { siteAddress } from '../../../../domain/devices.js';
+import { useFormat } from '../../context/formatContext';
+import { DEVICE_ICONS } from '../../data/icons';
+import layoutStyles from '../../styles/layoutStyles';
+import orderColors from '../../styles/orderColors';
+import theme from '../../themes/theme';
+import Flag from '../atoms/Flag';
+import Icon from '../atoms/Icon';
+import Text from '../atoms/Text';
+import Touchable from '../atoms/Touchable';
+import OrderFlags from '../molecules/OrderFlags';
+import StatusChip from '../molecules/StatusChip';
+
+/** `children` go under the problem. Given `selected`, the card is a checkbox. */
+const OrderCard = ({ order, selected, onPress, style, children, ...props }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { color, tint, ink } = orderColors(order, format.today());
+  const isCheckbox = selected !== undefined;
+  return (
+    <Touchable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.card, { backgroundColor: tint }, style]}
+      {...props}
+    >
+      <View style={[styles.stripe, { backgroundColor: color }]} />
+      <View style={styles.body}>
+        <View style={layoutStyles.spread}>
+          <View style={layoutStyles.row}>
+            {isCheckbox && <Icon name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} />}
+            <Text variant="heading" color={ink}>
+              {order.number}
+            </Text>
+          </View>
+          <StatusChip status={order.status} />
+        </View>
+        <View>
+          <Text bold numberOfLines={2}>
+            {order.customer.name}
+          </Text>
+          <Text variant="small" color="muted" numberOfLines={2}>
+            {siteAddress(order)}
+          </Text>
+        </View>
+        <Text variant="small" numberOfLines={2}>
+          {order.description}
+        </Text>
+        {children}
+        <View style={[layoutStyles.wrap, styles.foot]}>
+          <Flag
+            bold={false}
+            icon={DEVICE_ICONS[order.device.type]}
+            label={t(`common.deviceType.${order.device.type}`)}
+          />
+          <OrderFlags order={order} />
+          <Text variant="small" bold color={ink} style={styles.date}>
+            {format.nearDate(order.due_date)}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+};
+
+const { space } = theme;
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', borderRadius: theme.radius.lg, boxShadow: theme.shadow },
+  stripe: { width: space.md },
+  body: { flex: 1, gap: space.xs, padding: space.md },
+  foot: { rowGap: space.xs, marginTop: space.xs },
+  date: { marginLeft: 'auto' },
+});
+
+export default OrderCard;

@@ -1,0 +1,31 @@
+export const ROUTES = {
+  SignIn: 'SignIn',
+  AcceptInvite: 'AcceptInvite',
+  CompanySetup: 'CompanySetup',
+  Main: 'Main',
+  Pages: 'Pages',
+
+  Dashboard: 'Dashboard',
+  MyOrders: 'MyOrders',
+  Orders: 'Orders',
+  Customers: 'Customers',
+  Warehouse: 'Warehouse',
+  TimeSheet: 'TimeSheet',
+  Reports: 'Reports',
+  Users: 'Users',
+  NeedsAttention: 'NeedsAttention',
+  Settings: 'Settings',
+
+  OrderEditor: 'OrderEditor',
+  Order: 'Order',
+  Signature: 'Signature',
+  Document: 'Document',
+
+  Customer: 'Customer',
+  CustomerEditor: 'CustomerEditor',
+  Device: 'Device',
+  DeviceEditor: 'DeviceEditor',
+  StockItem: 'StockItem',
+  StockItemEditor: 'StockItemEditor',
+  TimeEntryEditor: 'TimeEntryEditor',
+};
