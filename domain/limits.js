@@ -18,6 +18,7 @@ export const LIMITS = {
   signaturePixels: 4_000_000,
   importBytes: 20 * 1024 * 1024,
   importRows: 100_000,
+  importLineLength: 100_000,
   reportYears: 20,
   timeEntryHours: 16,
   firstDate: '1900-01-01',

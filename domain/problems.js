@@ -74,6 +74,20 @@ export const FIELD_PROBLEMS = {
   break_too_long: 'The break must be shorter than the entry',
   period_reversed: 'The period ends before it starts',
   period_too_long: 'A report covers at most {{years}} years',
+  not_csv: 'This is not a CSV file. In the spreadsheet, choose Save as, then CSV UTF-8',
+  missing_columns: 'No row of headings has these columns: {{columns}}. Start from the template',
+  repeated_column: 'The columns {{first}} and {{second}} mean the same. Remove or rename one',
+  broken_quotes: 'Row {{row}} has a quotation mark that is not closed, or text after one',
+  too_many_rows: 'A file holds at most {{max}} rows. Split it',
+  line_too_long: 'A line of the file is longer than {{max}} characters',
+  extra_cells: 'More cells than headings. A cell that holds the separator needs quotation marks',
+  wrong_encoding: 'Holds a letter that could not be read. Save the file as CSV UTF-8',
+  formula_error: '{{text}} is a spreadsheet’s error, not a value',
+  rounded_code:
+    'The spreadsheet has rounded this to {{text}}. Format the column as text, and enter it again',
+  ambiguous_date:
+    '{{text}} could be {{dmy}} or {{mdy}}. Choose the order of day and month, or write YYYY-MM-DD',
+  contradicts_row: 'Row {{row}} gives the same record another value here',
 };
 
 export const fillIn = (template, params = {}) =>

@@ -7,7 +7,9 @@ import customerRoutes from './customers/routes.js';
 import { sendError } from './http/errors.js';
 import { guard } from './http/guard.js';
 import { addBodyParsers } from './http/input.js';
+import { openApiDocument } from './http/openApi.js';
 import { addRoute } from './http/routes.js';
+import importRoutes from './import/routes.js';
 import orderRoutes from './orders/routes.js';
 import { Problem } from './problem.js';
 import reportRoutes from './reports/routes.js';
@@ -25,8 +27,16 @@ const healthRoute = {
   },
 };
 
+const referenceRoute = {
+  route: 'GET /openapi.json',
+  access: 'public',
+  summary: 'This reference',
+  handle: (context, input, { request }) => openApiDocument(API_ROUTES, request.server.publicUrl()),
+};
+
 export const API_ROUTES = [
   healthRoute,
+  referenceRoute,
   ...accountRoutes,
   ...companyRoutes,
   ...userRoutes,
@@ -36,6 +46,7 @@ export const API_ROUTES = [
   ...syncRoutes,
   ...timeSheetRoutes,
   ...reportRoutes,
+  ...importRoutes,
 ];
 
 /** The API on a migrated database, not yet listening. `publicUrl()` gives the address for links. */

@@ -5,8 +5,10 @@ import { findVisible, visible } from '../access/visibility.js';
 import { toColumn } from '../database/columns.js';
 import { pageOf } from '../database/lists.js';
 import { once } from '../database/retries.js';
-import { insert, update } from '../database/writes.js';
+import { insert, insertMany, update } from '../database/writes.js';
 import { Problem } from '../problem.js';
+
+const bookedBy = (tx) => ({ position: tx.company.revision, user_id: tx.user?.id, at: tx.now });
 
 /** The only way that a quantity changes, so that it always equals the sum of its movements. */
 export const moveStock = async (tx, item, movement, otherChanges) => {
@@ -15,13 +17,15 @@ export const moveStock = async (tx, item, movement, otherChanges) => {
   if (qty.gt(LIMITS.stockQuantity))
     throw new Problem('stock_too_large', { max: LIMITS.stockQuantity });
   await update(tx, 'stock_items', item.id, { ...otherChanges, qty });
-  await insert(tx, 'stock_movements', {
-    ...movement,
-    item_id: item.id,
-    position: tx.company.revision,
-    user_id: tx.user?.id,
-    at: tx.now,
-  });
+  await insert(tx, 'stock_movements', { ...movement, item_id: item.id, ...bookedBy(tx) });
+};
+
+/** The receipts for items that this transaction has just added, each with its opening `qty`. */
+export const bookOpeningStock = (tx, items) => {
+  const receipts = items
+    .filter(({ qty }) => Big(qty).gt(0))
+    .map(({ id, qty }) => ({ item_id: id, delta: qty, reason: 'receipt' }));
+  return insertMany(tx, 'stock_movements', receipts, bookedBy(tx));
 };
 
 /** Keeps `reserved` equal to the item's lines on open orders. A negative quantity releases. */

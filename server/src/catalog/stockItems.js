@@ -41,14 +41,14 @@ const assertSkuFree = async (tx, sku, ownId) => {
   if (holder && holder.id !== ownId) throw new Problem('sku_in_use', { sku });
 };
 
-const derivedColumns = (item) => ({
+export const stockDerivedColumns = (item) => ({
   sku_key: skuKey(item.sku),
   ...searchColumns(item.name, stockSearchText(item)),
 });
 
 export const insertStockItem = async (tx, { qty: openingStock, ...item }) => {
   await assertSkuFree(tx, item.sku);
-  const id = await insert(tx, 'stock_items', { ...item, ...derivedColumns(item) });
+  const id = await insert(tx, 'stock_items', { ...item, ...stockDerivedColumns(item) });
   if (Big(openingStock ?? 0).gt(0)) {
     await moveStock(tx, { ...item, id, qty: '0' }, { delta: openingStock, reason: 'receipt' });
   }
@@ -60,6 +60,6 @@ export const changeStockItem = async (tx, id, changes) => {
   const after = { ...before, ...changes };
   await assertSkuFree(tx, after.sku, id);
   await rememberPrice(tx, id, before.price, after.price);
-  await update(tx, 'stock_items', id, { ...changes, ...derivedColumns(after) });
+  await update(tx, 'stock_items', id, { ...changes, ...stockDerivedColumns(after) });
   return getStockItem(tx, id);
 };

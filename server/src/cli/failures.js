@@ -12,6 +12,7 @@ const EXPLANATIONS = {
       ? `This user has no permission for ${path}`
       : `This user may not listen on port ${port}. Choose one above 1023 with --port`,
   ENOENT: ({ path }) => `${path} does not exist`,
+  EISDIR: () => 'That is a folder, where a file is needed',
   ENOTFOUND: ({ hostname }) => `The host ${hostname} was not found`,
   ECONNREFUSED: () => 'The database is not answering. Check --database-url, and that it is running',
   ENOSPC: diskFull,

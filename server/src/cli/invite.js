@@ -1,11 +1,18 @@
+import { loginSchema } from '../../../domain/schemas/accounts.js';
+import { validate } from '../../../domain/schemas/validate.js';
 import { inviteByEmail, inviteUrl } from '../accounts/invites.js';
 import { resolveAddress } from '../hosting/address.js';
+import { OperatorError } from '../operatorError.js';
+import { chosenCompany } from './companies.js';
 import { openStore } from './store.js';
 
-export const invite = async (email, options) => {
+export const invite = async (typedEmail, options) => {
+  const { value } = validate(loginSchema.pick(['email']), { email: typedEmail });
+  if (!value) throw new OperatorError(`“${typedEmail}” is not an e-mail address`);
   const address = await resolveAddress(options);
   const db = await openStore(options);
-  const made = await inviteByEmail(db, { email, companyId: options.company });
+  const company = options.company === undefined ? null : await chosenCompany(db, options.company);
+  const made = await inviteByEmail(db, { email: value.email, companyId: company?.id });
   await db.destroy();
   console.log(inviteUrl(options.publicUrl ?? address.urlAt(options.port), made));
 };

@@ -1,4 +1,5 @@
 import { InvalidArgumentError, Option } from 'commander';
+import { READING_CHOICES } from '../../../domain/schemas/imports.js';
 
 /** Each flag has a variable: `--public-url` is `BOILER_SERVICE_PUBLIC_URL`. */
 const option = (flags, description) => {
@@ -35,8 +36,8 @@ export const addressOptions = () => [
     .default(3000)
     .argParser((value) => Number(portNumber(value))),
   option('--host <address>', 'address to listen on').default('127.0.0.1').argParser(notBlank),
-  option('--public-url <url>', 'the address that users open, for links').argParser((value) =>
-    new URL(bareAddress(value)).origin.toString(),
+  option('--public-url <url>', 'the address that users open, for links').argParser(
+    (value) => new URL(bareAddress(value)).origin,
   ),
 ];
 
@@ -49,4 +50,16 @@ export const serveOptions = () => [
     .default('warn'),
 ];
 
-export const companyOption = (description) => option('--company <id>', description);
+export const importOptions = () => [
+  option('--preview', 'show what would be added, and add nothing'),
+  ...Object.entries({
+    decimal_mark: 'what stands before the decimals, where the file does not show it',
+    date_order: 'how to read 01/02/2024, where the file does not show it',
+    encoding: 'for a file that is neither Unicode nor Western European',
+  }).map(([name, description]) =>
+    option(`--${name.replace('_', '-')} <choice>`, description).choices(READING_CHOICES[name]),
+  ),
+];
+
+export const companyOption = (description) =>
+  option('--company <id>', description).argParser(notBlank);

@@ -1,6 +1,13 @@
-import { Command } from 'commander';
+import { Argument, Command } from 'commander';
+import { IMPORT_KINDS } from '../../../domain/schemas/imports.js';
 import { RELEASE } from '../release.js';
-import { addressOptions, companyOption, serveOptions, storeOptions } from './options.js';
+import {
+  addressOptions,
+  companyOption,
+  importOptions,
+  serveOptions,
+  storeOptions,
+} from './options.js';
 
 export const program = new Command(RELEASE.name)
   .description(RELEASE.description)
@@ -34,3 +41,26 @@ command(
   addressOptions(),
   async () => (await import('./demo.js')).demo,
 );
+
+command(
+  'backup <file>',
+  'write everything to one file; works beside a running server',
+  storeOptions(),
+  async () => (await import('./backup.js')).backup,
+);
+
+command(
+  'restore <file>',
+  'load a backup into an empty folder or database',
+  storeOptions(),
+  async () => (await import('./backup.js')).restore,
+);
+
+command(
+  'import',
+  'add customers with their devices, stock or services from a CSV file',
+  [...storeOptions(), companyOption('needed if there are several'), ...importOptions()],
+  async () => (await import('./import.js')).importCsv,
+)
+  .addArgument(new Argument('<kind>', 'what the file holds').choices(IMPORT_KINDS))
+  .argument('<file>', 'the CSV file');

@@ -1,19 +1,23 @@
 const TERMINAL_INTERVAL_MS = 100;
 const LOG_INTERVAL_MS = 2000;
 
-/** Shows how far a long job is, on stderr: in place on a terminal, and now and then in a log. */
-export const startProgress = (label) => {
+/**
+ * Runs `job(onProgress)` and shows how far it is, on stderr: in place on a terminal, and now and
+ * then in a log.
+ */
+export const withProgress = async (label, job) => {
   const { stderr } = process;
   const interval = stderr.isTTY ? TERMINAL_INTERVAL_MS : LOG_INTERVAL_MS;
   const print = (line) => stderr.write(stderr.isTTY ? `\r${line}\x1b[K` : `${line}\n`);
   let shownAt = Date.now();
   print(`${label}…`);
-  return {
-    update: (done, total) => {
+  try {
+    return await job((done, total) => {
       if (Date.now() - shownAt < interval) return;
       shownAt = Date.now();
       print(`${label}… ${Math.floor((100 * done) / total)}%`);
-    },
-    end: () => stderr.isTTY && print(''),
-  };
+    });
+  } finally {
+    if (stderr.isTTY) print('');
+  }
 };

@@ -1,9 +1,8 @@
-import { customerSearchText } from '../../../domain/search.js';
 import { findVisible, visible } from '../access/visibility.js';
-import { directoryPage, searchColumns } from '../database/lists.js';
+import { directoryPage } from '../database/lists.js';
 import { insert, update } from '../database/writes.js';
 import { presentCustomer, presentDevice } from './present.js';
-import { reindexCustomerAndOrders } from './reindex.js';
+import { customerSearchColumns, reindexCustomerAndOrders } from './reindex.js';
 
 const withDevices = async (context, customers) => {
   if (customers.length === 0) return [];
@@ -37,7 +36,7 @@ export const getCustomer = async (context, id) => {
 export const insertCustomer = (tx, customer) =>
   insert(tx, 'customers', {
     ...customer,
-    ...searchColumns(customer.name, customerSearchText(customer, [])),
+    ...customerSearchColumns(customer, []),
     created_at: tx.now,
   });
 

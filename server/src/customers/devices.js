@@ -1,16 +1,10 @@
 import { LIMITS } from '../../../domain/limits.js';
-import { deviceSearchText } from '../../../domain/search.js';
 import { findVisible, visible } from '../access/visibility.js';
-import { directoryPage, filtered, searchColumns } from '../database/lists.js';
+import { directoryPage, filtered } from '../database/lists.js';
 import { insert, update } from '../database/writes.js';
 import { deviceHistory, openOrdersWhere } from '../orders/orderList.js';
 import { presentCustomer, presentDevice } from './present.js';
-import { reindexCustomer, reindexCustomerAndOrders } from './reindex.js';
-
-const deviceSearchColumns = (device) => {
-  const text = deviceSearchText(device);
-  return searchColumns(text, text);
-};
+import { deviceSearchColumns, reindexCustomer, reindexCustomerAndOrders } from './reindex.js';
 
 export const listDevices = (context, query) =>
   directoryPage(

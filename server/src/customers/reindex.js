@@ -1,7 +1,15 @@
-import { customerSearchText, orderSearchText } from '../../../domain/search.js';
+import { customerSearchText, deviceSearchText, orderSearchText } from '../../../domain/search.js';
 import { findVisible } from '../access/visibility.js';
 import { searchColumns } from '../database/lists.js';
 import { update } from '../database/writes.js';
+
+export const customerSearchColumns = (customer, devices) =>
+  searchColumns(customer.name, customerSearchText(customer, devices));
+
+export const deviceSearchColumns = (device) => {
+  const text = deviceSearchText(device);
+  return searchColumns(text, text);
+};
 
 /**
  * Brings a customer's search text up to date with their devices. It also gives the customer a new
@@ -14,12 +22,7 @@ export const reindexCustomer = async (tx, id) => {
     .selectAll()
     .where('customer_id', '=', id)
     .execute();
-  await update(
-    tx,
-    'customers',
-    id,
-    searchColumns(customer.name, customerSearchText(customer, devices)),
-  );
+  await update(tx, 'customers', id, customerSearchColumns(customer, devices));
   return { customer, devices };
 };
 

@@ -1,9 +1,12 @@
-import { Kysely, Migrator } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, Kysely, Migrator } from 'kysely';
+import { OperatorError } from '../operatorError.js';
 import { columnLoader } from './columns.js';
 import * as firstRelease from './migrations/0001-first-release.js';
 import { sqliteDialect } from './sqlite.js';
 
 const MIGRATIONS = { '0001-first-release': firstRelease };
+
+export const LATEST_MIGRATION = Object.keys(MIGRATIONS).at(-1);
 
 /** Every table that holds data, each after those that it refers to. */
 export const TABLES = [
@@ -37,9 +40,20 @@ export const openDatabase = async ({ dataDir, databaseUrl }) => {
   return new Kysely({ dialect, plugins: [columnLoader] });
 };
 
-export const migrate = async (db) => {
+/** The last migration that has run, if any. Data that this release could harm goes no further. */
+export const appliedMigration = async (db) => {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return undefined;
+  const applied = await db.selectFrom(DEFAULT_MIGRATION_TABLE).select('name').execute();
+  const names = applied.map(({ name }) => name).sort();
+  if (names.every((name) => name in MIGRATIONS)) return names.at(-1);
+  throw new OperatorError('A newer release wrote this data, so it was left untouched. Upgrade');
+};
+
+export const migrate = async (db, upTo = LATEST_MIGRATION) => {
+  if ((await appliedMigration(db)) === upTo) return;
   const provider = { getMigrations: async () => MIGRATIONS };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await new Migrator({ db, provider }).migrateTo(upTo);
   if (error) throw error;
 };
 

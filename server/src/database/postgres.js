@@ -1,5 +1,6 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 
@@ -12,5 +13,5 @@ export const postgresDialect = (connectionString) => {
   // A lost connection fails its own query, and the pool replaces it. Unheard, it ends the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({ pool, cursor: Cursor });
 };

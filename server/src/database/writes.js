@@ -6,6 +6,8 @@ import { toRow } from './columns.js';
 // Phones ask for the rows of these tables that are newer than the revision they hold.
 const SYNCED_TABLES = new Set(['customers', 'services', 'stock_items', 'orders']);
 
+const ROWS_PER_INSERT = 200;
+
 /** What every query function takes first: whose data it is, who asks, and when. */
 export const contextOf = (db, company, user) => {
   const now = new Date().toISOString();
@@ -36,11 +38,24 @@ export const writeForCompany = async (db, companyId, write, user = null) => {
 const stamped = (tx, table, values) =>
   toRow(SYNCED_TABLES.has(table) ? { ...values, revision: tx.company.revision } : values);
 
+const ownedRow = (tx, table, { id = newId(), ...values }) =>
+  stamped(tx, table, { ...values, id, company_id: tx.company.id });
+
 /** Adds a row to the company's data, and gives its id. */
-export const insert = async (tx, table, { id = newId(), ...values }) => {
-  const row = stamped(tx, table, { ...values, id, company_id: tx.company.id });
+export const insert = async (tx, table, values) => {
+  const row = ownedRow(tx, table, values);
   await tx.db.insertInto(table).values(row).execute();
-  return id;
+  return row.id;
+};
+
+/** As `insert`, for thousands of rows. Each also gets the `shared` values. */
+export const insertMany = async (tx, table, rows, shared) => {
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    const batch = rows
+      .slice(start, start + ROWS_PER_INSERT)
+      .map((row) => ownedRow(tx, table, { ...row, ...shared }));
+    await tx.db.insertInto(table).values(batch).execute();
+  }
 };
 
 export const update = (tx, table, id, values) =>

@@ -1,0 +1,28 @@
+import { object } from 'yup';
+import { choice, filter, flag } from './fields.js';
+
+export const IMPORT_KINDS = ['customers', 'stock', 'services'];
+
+/** How to read a file that does not settle these by itself. */
+export const READING_CHOICES = {
+  decimal_mark: ['point', 'comma'],
+  date_order: ['dmy', 'mdy'],
+  encoding: [
+    'utf-8',
+    'windows-1250',
+    'windows-1251',
+    'windows-1252',
+    'windows-1253',
+    'windows-1254',
+    'windows-1257',
+    'macintosh',
+    'cp850',
+  ],
+};
+
+export const importQuery = object({
+  preview: filter(flag()),
+  decimal_mark: filter(choice(READING_CHOICES.decimal_mark)),
+  date_order: filter(choice(READING_CHOICES.date_order)),
+  encoding: filter(choice(READING_CHOICES.encoding)),
+});
