@@ -1,6 +1,6 @@
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { selectNotices, selectSyncedAt } from '../store/cache/cacheSlice';
-import { selectMyOrders } from '../store/cache/orderSelectors';
+import { selectSignedOrders } from '../store/cache/orderSelectors';
 import { selectNeedingAttention, selectWaiting } from '../store/outbox/attention';
 import { selectIsOnline } from '../store/sync/connectionSlice';
 import { syncNow } from '../store/sync/syncNow';
@@ -11,7 +11,7 @@ const selectStatus = (state) => ({
   lastSyncAt: selectSyncedAt(state),
   waitingCount: selectWaiting(state).length,
   attentionCount: selectNeedingAttention(state).length,
-  signedCount: selectMyOrders(state).filter((order) => order.finish).length,
+  signedCount: selectSignedOrders(state).length,
   noticeCount: Object.keys(selectNotices(state)).length,
 });
 

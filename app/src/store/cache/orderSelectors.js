@@ -2,6 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { todayIn } from '../../../../domain/calendar.js';
 import { isOnListOf } from '../../services/offline/officeChanges';
 import { projectOrder } from '../../services/offline/projection';
+import { isFinish } from '../../services/offline/sendingOrder';
 import { selectEntries } from '../outbox/outboxSlice';
 
 const MINUTE_MS = 60_000;
@@ -48,4 +49,16 @@ export const selectMyOrders = createSelector(
     Object.values(orders)
       .filter((order) => isOnListOf(userId, order))
       .sort((one, other) => one.created_at.localeCompare(other.created_at)),
+);
+
+/** Signed, but not finished: the user's own orders, and any that was signed on this device. */
+export const selectSignedOrders = createSelector(
+  [selectOrders, selectEntries, (state) => state.session.user?.id],
+  (orders, entries, userId) =>
+    Object.values(orders).filter(
+      (order) =>
+        order.finish &&
+        (order.assignee_id === userId ||
+          entries.some((entry) => entry.orderId === order.id && isFinish(entry))),
+    ),
 );

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import Text from '../../../components/atoms/Text';
+import Notice from '../../../components/molecules/Notice';
+import { useFormat } from '../../../context/formatContext';
+import useOfficeChanges from '../../../hooks/useOfficeChanges';
+import { changeText } from './syncWords';
+
+const LINES_PER_CHANGE = 3;
+
+/** Tells a technician what somebody else changed in an order, until they have seen it. */
+const OrderChangesNotice = ({ orderId, style }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { notices, dismiss } = useOfficeChanges();
+  const notice = notices[orderId];
+  if (!notice) return null;
+  return (
+    <Notice
+      style={style}
+      text={t(notice.isGone ? 'sync.orderGone' : 'sync.orderChanged', { number: notice.number })}
+      action={{ label: t('sync.gotIt'), onPress: () => dismiss(orderId) }}
+    >
+      {Object.entries(notice.changes).map(([field, change]) => (
+        <Text key={field} variant="small" bold numberOfLines={LINES_PER_CHANGE}>
+          {changeText(field, change, t, format)}
+        </Text>
+      ))}
+    </Notice>
+  );
+};
+
+export default OrderChangesNotice;
