@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FrameContext } from '../context/frameContext';
 import { ROUTES } from '../data/routes';
+import SyncBanner from '../screens/App/Sync/SyncBanner';
 import theme from '../themes/theme';
 import MainMenu from './MainMenu';
 import PageStack from './PageStack';
@@ -14,7 +15,7 @@ const Drawer = createDrawerNavigator();
 const MainDrawer = () => {
   const { t } = useTranslation();
   const staysOpen = useWindowDimensions().width >= theme.widths.openDrawerFrom;
-  const frame = useMemo(() => ({ banner: null, hasMenuButton: !staysOpen }), [staysOpen]);
+  const frame = useMemo(() => ({ banner: <SyncBanner />, hasMenuButton: !staysOpen }), [staysOpen]);
   return (
     <FrameContext value={frame}>
       <Drawer.Navigator

@@ -5,6 +5,12 @@ import { switchNetwork } from './network';
 // Screens wait on a real server, perhaps on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
 
+const logWarning = console.warn;
+console.warn = (...parts) => {
+  // The drawer library prints this as it loads.
+  if (!/^InteractionManager has been deprecated/.test(parts[0])) logWarning(...parts);
+};
+
 // Answers from that server arrive when they arrive, outside any act() of a test.
 const logError = console.error;
 console.error = (...parts) => {

@@ -7,14 +7,14 @@ import { syncNow } from '../../src/store/sync/syncNow';
 import { switchNetwork } from './network';
 
 /**
- * Opens the app on a new phone. With `{ server, email, password }`, that person has signed in on it
- * before; without, it starts at the sign-in screen.
+ * Opens the app on a new phone. Given a person of a firm, they have signed in on it before;
+ * otherwise it starts at the sign-in screen.
  */
-export const renderApp = async (credentials) => {
+export const renderApp = async (person) => {
   if (!screen.isDetached) screen.unmount();
   await AsyncStorage.clear();
-  if (credentials) {
-    const { server, email, password } = credentials;
+  if (person) {
+    const { url, server = url, email, password } = person;
     const { dispatch } = createAppStore();
     await dispatch(signIn({ server, email, password }));
     await dispatch(syncNow());
