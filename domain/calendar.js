@@ -19,10 +19,21 @@ export const isTimeZone = (name) => {
   }
 };
 
+const MINUTE_MS = 60_000;
+
+// Looking an offset up is slow, and most calls ask for the same zone and minute as the last did.
+let known = {};
+const offsetMinutes = (timeZone, minute) => {
+  if (known.timeZone !== timeZone || known.minute !== minute) {
+    known = { timeZone, minute, offset: tzOffset(timeZone, new Date(minute * MINUTE_MS)) };
+  }
+  return known.offset;
+};
+
 /** The `date` and the `HH:MM` `time` that a clock in the time zone shows at an instant. */
 export const wallClock = (timeZone, instant = Date.now()) => {
-  const moment = new Date(instant);
-  const shifted = new Date(moment.getTime() + tzOffset(timeZone, moment) * 60_000).toISOString();
+  const minute = Math.floor(new Date(instant).getTime() / MINUTE_MS);
+  const shifted = new Date((minute + offsetMinutes(timeZone, minute)) * MINUTE_MS).toISOString();
   return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
 };
 

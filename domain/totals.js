@@ -1,12 +1,14 @@
 import Big from 'big.js';
 import { sum, toMoney } from './decimal.js';
 
+const ONE_PERCENT = Big('0.01');
+
 /** Each line is rounded to cents on its own, so that the printed lines add up. */
 export const lineAmount = (quantity, price) => toMoney(Big(quantity).times(price));
 
 /** VAT is rounded once, on the subtotal. Under warranty the customer pays nothing. */
 export const totalsFromSubtotal = (subtotal, vatRate, isWarranty) => {
-  const vat = toMoney(isWarranty ? 0 : Big(subtotal).times(vatRate).div(100));
+  const vat = toMoney(isWarranty ? 0 : Big(subtotal).times(vatRate).times(ONE_PERCENT));
   const total = toMoney(isWarranty ? 0 : Big(subtotal).plus(vat));
   return { subtotal: toMoney(subtotal), vat, total };
 };

@@ -1,4 +1,5 @@
 import { isManager, isProvider } from '../../../domain/roles.js';
+import { rowLimit } from '../database/lists.js';
 import { visible } from './visibility.js';
 
 const holdsOrderWithParts = async (context) =>
@@ -7,7 +8,7 @@ const holdsOrderWithParts = async (context) =>
       .select('id')
       .where('closed_at', 'is', null)
       .where('parts_allowed', '=', 1)
-      .limit(1)
+      .limit(rowLimit(1))
       .executeTakeFirst(),
   );
 

@@ -1,5 +1,6 @@
 import { fieldProblem } from '../../../domain/problems.js';
 import { isManager } from '../../../domain/roles.js';
+import { preparedByTable } from '../database/prepared.js';
 import { Problem } from '../problem.js';
 
 // The one place that decides which rows a user can see. Every read starts from `visible`.
@@ -33,15 +34,20 @@ export const visible = (context, table) => {
   return FIELD_WORKER_VIEWS[table](query, context);
 };
 
+const selectVisibleRow = preparedByTable((context, table, { id }) =>
+  visible(context, table).selectAll(table).where(`${table}.id`, '=', id),
+);
+
+/** A whole row, if the user can see it. */
+export const visibleRow = async (context, table, id) =>
+  (await selectVisibleRow(context, table, { id }))[0];
+
 /** A whole row, or 404. `field` names the input that held the id. */
-export const findVisible = (context, table, id, field) =>
-  visible(context, table)
-    .selectAll(table)
-    .where(`${table}.id`, '=', id)
-    .executeTakeFirstOrThrow(
-      () =>
-        new Problem('not_found', undefined, field && { [field]: fieldProblem('unknown_record') }),
-    );
+export const findVisible = async (context, table, id, field) => {
+  const row = await visibleRow(context, table, id);
+  if (row) return row;
+  throw new Problem('not_found', undefined, field && { [field]: fieldProblem('unknown_record') });
+};
 
 export const assertActive = (record) => {
   if (!record.active) throw new Problem('record_inactive', { name: record.name ?? record.make });

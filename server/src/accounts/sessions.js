@@ -1,4 +1,5 @@
 import { daysFromNow } from '../clock.js';
+import { prepared } from '../database/prepared.js';
 import { Problem } from '../problem.js';
 import { hashToken, newToken } from './secrets.js';
 
@@ -24,18 +25,26 @@ const noteUse = (db, tokenHash) =>
     // A full disk must not stop people from reading. The next request tries again.
     .catch(() => {});
 
-/** The `user` and `company` behind a token. */
-export const findSession = async (db, token = '') => {
-  const tokenHash = hashToken(token);
-  const { user_id, role, active, last_used_at, ...company } = await db
+const selectSession = prepared(({ db }, { tokenHash, usedAfter }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
     .innerJoin('companies', 'companies.id', 'users.company_id')
     .selectAll('companies')
     .select(['user_id', 'role', 'active', 'last_used_at'])
     .where('token_hash', '=', tokenHash)
-    .where('last_used_at', '>', daysFromNow(-UNUSED_DAYS))
-    .executeTakeFirstOrThrow(() => new Problem('not_signed_in'));
+    .where('last_used_at', '>', usedAfter),
+);
+
+/** The `user` and `company` behind a token. */
+export const findSession = async (db, token = '') => {
+  const tokenHash = hashToken(token);
+  const [session] = await selectSession(
+    { db },
+    { tokenHash, usedAfter: daysFromNow(-UNUSED_DAYS) },
+  );
+  if (!session) throw new Problem('not_signed_in');
+  const { user_id, role, active, last_used_at, ...company } = session;
   if (!active) throw new Problem('deactivated');
   if (last_used_at < daysFromNow(-USE_NOTED_EVERY_DAYS)) await noteUse(db, tokenHash);
   return { company, user: { id: user_id, role } };

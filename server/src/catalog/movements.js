@@ -4,6 +4,7 @@ import { isManager } from '../../../domain/roles.js';
 import { findVisible, visible } from '../access/visibility.js';
 import { toColumn } from '../database/columns.js';
 import { pageOf } from '../database/lists.js';
+import { prepared } from '../database/prepared.js';
 import { once } from '../database/retries.js';
 import { insert, insertMany, update } from '../database/writes.js';
 import { Problem } from '../problem.js';
@@ -28,16 +29,16 @@ export const bookOpeningStock = (tx, items) => {
   return insertMany(tx, 'stock_movements', receipts, bookedBy(tx));
 };
 
+const addToReserved = prepared(({ db }, { itemId, units, revision }) =>
+  db
+    .updateTable('stock_items')
+    .set((eb) => ({ reserved: eb('reserved', '+', units), revision }))
+    .where('id', '=', itemId),
+);
+
 /** Keeps `reserved` equal to the item's lines on open orders. A negative quantity releases. */
 export const reserveStock = (tx, itemId, qty) =>
-  tx.db
-    .updateTable('stock_items')
-    .set((eb) => ({
-      reserved: eb('reserved', '+', toColumn('reserved', qty)),
-      revision: tx.company.revision,
-    }))
-    .where('id', '=', itemId)
-    .execute();
+  addToReserved(tx, { itemId, units: toColumn('reserved', qty), revision: tx.company.revision });
 
 const movementsOf = (context, itemId) =>
   visible(context, 'stock_movements')

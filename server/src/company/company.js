@@ -2,6 +2,7 @@ import { v7 as newId } from 'uuid';
 import { companyRows } from '../access/visibility.js';
 import { rememberPrice } from '../catalog/prices.js';
 import { toRow } from '../database/columns.js';
+import { rowLimit } from '../database/lists.js';
 import { Problem } from '../problem.js';
 import { insertUser } from '../users/users.js';
 
@@ -13,7 +14,7 @@ export const foundCompany = async (db, email) => {
 };
 
 export const hasOrders = async (context) =>
-  Boolean(await companyRows(context, 'orders').select('id').limit(1).executeTakeFirst());
+  Boolean(await companyRows(context, 'orders').select('id').limit(rowLimit(1)).executeTakeFirst());
 
 export const presentCompany = async (context) => {
   const { revision, sync_epoch, created_at, ...company } = context.company;

@@ -2,9 +2,11 @@ import { LIMITS } from '../../../domain/limits.js';
 import { findVisible, visible } from '../access/visibility.js';
 import { directoryPage, filtered } from '../database/lists.js';
 import { insert, update } from '../database/writes.js';
-import { deviceHistory, openOrdersWhere } from '../orders/orderList.js';
+import { deviceHistoryOfLength, openOrdersWhere } from '../orders/orderList.js';
 import { presentCustomer, presentDevice } from './present.js';
 import { deviceSearchColumns, reindexCustomer, reindexCustomerAndOrders } from './reindex.js';
+
+const deviceHistory = deviceHistoryOfLength(LIMITS.pageSize);
 
 export const listDevices = (context, query) =>
   directoryPage(
@@ -19,7 +21,7 @@ export const getDevice = async (context, id) => {
   return {
     ...presentDevice(device, context.today),
     customer: presentCustomer(await findVisible(context, 'customers', device.customer_id)),
-    history: await deviceHistory(context, id, LIMITS.pageSize),
+    history: await deviceHistory(context, id),
     open_orders: await openOrdersWhere(context, 'device_id', id),
   };
 };

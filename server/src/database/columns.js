@@ -33,8 +33,11 @@ const COLUMN_TYPES = new Map([
 export const toColumn = (name, value) =>
   value != null && COLUMN_TYPES.has(name) ? COLUMN_TYPES.get(name).store(value) : value;
 
-export const toRow = (values) =>
-  Object.fromEntries(Object.entries(values).map(([name, value]) => [name, toColumn(name, value)]));
+export const toRow = (values) => {
+  const row = { ...values };
+  for (const name in row) row[name] = toColumn(name, row[name]);
+  return row;
+};
 
 /** The Kysely plugin that turns every result back. `withoutPlugins()` reads rows as stored. */
 export const columnLoader = {

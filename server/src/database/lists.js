@@ -5,6 +5,9 @@ import { invalidField } from '../problem.js';
 const DEFAULT_PAGE_SIZE = 50;
 const SORT_NAME_LENGTH = 100;
 
+/** A count for `limit`. Given as a parameter, it would make SQLite plan the query anew each time. */
+export const rowLimit = (count) => sql.lit(count);
+
 const encodeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
 
 const fitsColumn = (value, column) =>
@@ -42,7 +45,7 @@ export const pageOf = async (query, { limit = DEFAULT_PAGE_SIZE, cursor }, order
     const values = sql`(${sql.join(decodeCursor(cursor, by))})`;
     paged = paged.where(columns, direction === 'asc' ? '>' : '<', values);
   }
-  const rows = await paged.limit(limit + 1).execute();
+  const rows = await paged.limit(rowLimit(limit + 1)).execute();
   const last = rows.length > limit && rows[limit - 1];
   return {
     items: rows.slice(0, limit).map(present),

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { v7 as newId } from 'uuid';
 import { Problem } from '../problem.js';
+import { prepared } from './prepared.js';
 
 // What a phone adds to a queued write may differ between tries.
 const NOT_CONTENT = new Set(['id', 'change_id', 'queued_at', 'unit_price', 'rate']);
@@ -12,13 +13,17 @@ const fingerprintOf = (tx, action, input) => {
   return hash('sha256', JSON.stringify([tx.user.id, action, content]), 'base64url');
 };
 
-const isFirstTry = async (tx, id, fingerprint) => {
-  const { numInsertedOrUpdatedRows } = await tx.db
+const claimId = prepared(({ db }, claim) =>
+  db
     .insertInto('retry_ids')
-    .values({ id, fingerprint })
+    .values(claim)
     .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  if (numInsertedOrUpdatedRows > 0) return true;
+    .returning('id'),
+);
+
+const isFirstTry = async (tx, id, fingerprint) => {
+  const [claimed] = await claimId(tx, { id, fingerprint });
+  if (claimed) return true;
   const first = await tx.db
     .selectFrom('retry_ids')
     .select('fingerprint')

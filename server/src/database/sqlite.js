@@ -23,6 +23,28 @@ class Adapter extends SqliteAdapter {
   }
 }
 
+/** better-sqlite3 makes each row's keys anew, which costs more than reading it. Arrays have none. */
+const withQuickRows = (statement) => {
+  if (!statement.reader) return statement;
+  let names = [];
+  let emptyRow;
+  const toObject = (values) => {
+    // A migration may have changed what `*` stands for.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      emptyRow = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    const row = { ...emptyRow };
+    for (let at = 0; at < values.length; at += 1) row[names[at]] = values[at];
+    return row;
+  };
+  return {
+    reader: true,
+    all: (parameters) => statement.raw(true).all(parameters).map(toObject),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+  };
+};
+
 /** Kysely prepares every query anew, which costs as much as running it. */
 const withStatementCache = (database) => {
   const statements = new Map();
@@ -33,7 +55,7 @@ const withStatementCache = (database) => {
     close: () => database.close(),
     prepare: (sql) => {
       if (statements.size > CACHED_STATEMENTS) statements.clear();
-      if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
+      if (!statements.has(sql)) statements.set(sql, withQuickRows(database.prepare(sql)));
       return statements.get(sql);
     },
   };

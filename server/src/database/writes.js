@@ -2,6 +2,7 @@ import { v7 as newId } from 'uuid';
 import { wallClock } from '../../../domain/calendar.js';
 import { Problem } from '../problem.js';
 import { toRow } from './columns.js';
+import { prepared, preparedByTable } from './prepared.js';
 
 // Phones ask for the rows of these tables that are newer than the revision they hold.
 const SYNCED_TABLES = new Set(['customers', 'services', 'stock_items', 'orders']);
@@ -14,6 +15,14 @@ export const contextOf = (db, company, user) => {
   return { db, company, user, now, today: wallClock(company.time_zone, now).date };
 };
 
+const takeNextRevision = prepared(({ db }, { companyId }) =>
+  db
+    .updateTable('companies')
+    .set((eb) => ({ revision: eb('revision', '+', 1) }))
+    .where('id', '=', companyId)
+    .returningAll(),
+);
+
 /**
  * Runs a write as one transaction. Its first statement locks the company's row and takes the next
  * revision, so a company's writes run one at a time on any number of servers, and commit in the
@@ -23,12 +32,8 @@ export const contextOf = (db, company, user) => {
  */
 export const writeForCompany = async (db, companyId, write, user = null) => {
   const result = await db.transaction().execute(async (trx) => {
-    const company = await trx
-      .updateTable('companies')
-      .set((eb) => ({ revision: eb('revision', '+', 1) }))
-      .where('id', '=', companyId)
-      .returningAll()
-      .executeTakeFirstOrThrow(() => new Problem('not_found'));
+    const [company] = await takeNextRevision({ db: trx }, { companyId });
+    if (!company) throw new Problem('not_found');
     return write(contextOf(trx, company, user));
   });
   if (result instanceof Problem) throw result;
@@ -41,10 +46,16 @@ const stamped = (tx, table, values) =>
 const ownedRow = (tx, table, { id = newId(), ...values }) =>
   stamped(tx, table, { ...values, id, company_id: tx.company.id });
 
+const insertRow = preparedByTable(({ db }, table, row) => db.insertInto(table).values(row));
+
+const updateRow = preparedByTable(({ db }, table, { id, ...row }) =>
+  db.updateTable(table).set(row).where('id', '=', id),
+);
+
 /** Adds a row to the company's data, and gives its id. */
 export const insert = async (tx, table, values) => {
   const row = ownedRow(tx, table, values);
-  await tx.db.insertInto(table).values(row).execute();
+  await insertRow(tx, table, row);
   return row.id;
 };
 
@@ -59,8 +70,4 @@ export const insertMany = async (tx, table, rows, shared) => {
 };
 
 export const update = (tx, table, id, values) =>
-  tx.db
-    .updateTable(table)
-    .set(stamped(tx, table, values))
-    .where('id', '=', id)
-    .execute();
+  updateRow(tx, table, { ...stamped(tx, table, values), id });

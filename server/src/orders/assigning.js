@@ -4,6 +4,8 @@ import { isManager } from '../../../domain/roles.js';
 import { orderSearchText } from '../../../domain/search.js';
 import { assertActive, companyRows, findVisible, visible } from '../access/visibility.js';
 import { COUNT, countWhere } from '../database/aggregates.js';
+import { rowLimit } from '../database/lists.js';
+import { prepared } from '../database/prepared.js';
 import { insert, update } from '../database/writes.js';
 import { invalidField, Problem } from '../problem.js';
 import { OPEN, URGENT } from './orderList.js';
@@ -12,16 +14,19 @@ import { recordEvent } from './timeline.js';
 // An order's position is its year and its sequence in one number, which sorts as people expect.
 const ORDERS_A_YEAR = 100_000_000;
 
+const selectLastOfYear = prepared((context, { yearStart, yearEnd }) =>
+  companyRows(context, 'orders')
+    .select('position')
+    .where('position', '>', yearStart)
+    .where('position', '<', yearEnd)
+    .orderBy('position', 'desc')
+    .limit(rowLimit(1)),
+);
+
 const nextNumber = async (tx) => {
   const year = Number(tx.today.slice(0, 4));
   const yearStart = year * ORDERS_A_YEAR;
-  const last = await companyRows(tx, 'orders')
-    .select('position')
-    .where('position', '>', yearStart)
-    .where('position', '<', yearStart + ORDERS_A_YEAR)
-    .orderBy('position', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  const [last] = await selectLastOfYear(tx, { yearStart, yearEnd: yearStart + ORDERS_A_YEAR });
   const position = (last?.position ?? yearStart) + 1;
   return { position, number: orderNumber(year, position - yearStart) };
 };

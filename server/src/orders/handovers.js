@@ -1,4 +1,4 @@
-import { companyRows, visible } from '../access/visibility.js';
+import { companyRows, visibleRow } from '../access/visibility.js';
 import { daysFromNow } from '../clock.js';
 import { Problem } from '../problem.js';
 
@@ -9,7 +9,7 @@ const GRACE_DAYS = 7;
  * in the last days, and the order then comes with `isHandedOver`.
  */
 export const findOrderForWrite = async (tx, id, isQueued) => {
-  const order = await visible(tx, 'orders').selectAll().where('id', '=', id).executeTakeFirst();
+  const order = await visibleRow(tx, 'orders', id);
   if (order) return order;
   const former =
     isQueued &&

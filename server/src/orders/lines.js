@@ -9,6 +9,7 @@ import { assertActive, findVisible } from '../access/visibility.js';
 import { reserveStock } from '../catalog/movements.js';
 import { wasRecentPrice } from '../catalog/prices.js';
 import { COUNT } from '../database/aggregates.js';
+import { prepared } from '../database/prepared.js';
 import { once } from '../database/retries.js';
 import { insert, update } from '../database/writes.js';
 import { Problem } from '../problem.js';
@@ -77,24 +78,29 @@ const applyToOrder = async (tx, order, line, [fromQty, toQty], event) => {
   await recordEvent(tx, order.id, kind, { ...describeLine(line), ...details, late }, id);
 };
 
-const assertRoomForLine = async (tx, orderId) => {
-  const { count } = await tx.db
+const countLiveLines = prepared(({ db }, { orderId }) =>
+  db
     .selectFrom('order_lines')
     .select(COUNT.as('count'))
     .where('order_id', '=', orderId)
-    .where('cancelled', '=', 0)
-    .executeTakeFirst();
+    .where('cancelled', '=', 0),
+);
+
+const assertRoomForLine = async (tx, orderId) => {
+  const [{ count }] = await countLiveLines(tx, { orderId });
   if (count >= LIMITS.linesPerOrder) throw orderTooLarge();
 };
 
-const findLine = (tx, orderId, kind, id) =>
-  tx.db
+const selectLine = prepared(({ db }, { orderId, kind, id }) =>
+  db
     .selectFrom('order_lines')
     .selectAll()
     .where('id', '=', id)
     .where('order_id', '=', orderId)
-    .where('kind', '=', kind)
-    .executeTakeFirst();
+    .where('kind', '=', kind),
+);
+
+const findLine = async (tx, orderId, kind, id) => (await selectLine(tx, { orderId, kind, id }))[0];
 
 const findEvent = (tx, orderId, id) =>
   tx.db

@@ -3,10 +3,12 @@ import { LINE_FIELDS } from '../../../domain/lines.js';
 import { orderDigest, signatureCovers } from '../../../domain/signature.js';
 import { findVisible } from '../access/visibility.js';
 import { presentCustomer, presentDevice } from '../customers/present.js';
-import { deviceHistory, liveFields } from './orderList.js';
+import { rowLimit } from '../database/lists.js';
+import { prepared, preparedByTable } from '../database/prepared.js';
+import { deviceHistoryOfLength, liveFields } from './orderList.js';
 import { timelineOf } from './timeline.js';
 
-const HISTORY_LENGTH = 20;
+const recentHistory = deviceHistoryOfLength(20);
 
 export const presentLine = ({ id, order_id, kind, source_id, name, sku, unit, ...line }) => {
   const { source, quantity, price, amount } = LINE_FIELDS[kind];
@@ -21,21 +23,27 @@ export const presentLine = ({ id, order_id, kind, source_id, name, sku, unit, ..
   };
 };
 
-export const liveLinesOf = async ({ db }, orderId) => {
-  const rows = await db
+const selectLiveLines = prepared(({ db }, { orderId }) =>
+  db
     .selectFrom('order_lines')
     .selectAll()
     .where('order_id', '=', orderId)
     .where('cancelled', '=', 0)
-    .orderBy('position')
-    .execute();
+    .orderBy('position'),
+);
+
+export const liveLinesOf = async (context, orderId) => {
+  const rows = await selectLiveLines(context, { orderId });
   const lines = { parts: [], services: [], travel: [] };
   for (const row of rows) lines[row.kind].push(presentLine(row));
   return lines;
 };
 
-const rowById = ({ db }, table, id) =>
-  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+const selectById = preparedByTable(({ db }, table, { id }) =>
+  db.selectFrom(table).selectAll().where('id', '=', id),
+);
+
+const rowById = async (context, table, id) => (await selectById(context, table, { id }))[0];
 
 /** An order's row with all that its signature covers. */
 export const withSignedContent = async (context, order) => ({
@@ -57,22 +65,25 @@ export const withRecordContent = async (context, row) => {
   });
 };
 
-/** The first trip of the last visit to the same site, whoever made it. */
-const lastKmTo = async ({ db }, device) => {
-  const trip = await db
+const selectLastTrip = prepared(({ db }, site) =>
+  db
     .selectFrom('orders')
     .innerJoin('devices', 'devices.id', 'orders.device_id')
     .innerJoin('order_lines', 'order_lines.order_id', 'orders.id')
     .select('order_lines.qty')
-    .where('orders.customer_id', '=', device.customer_id)
+    .where('orders.customer_id', '=', site.customer_id)
     .where('completed_at', 'is not', null)
-    .where('site_address', '=', device.site_address)
+    .where('site_address', '=', site.site_address)
     .where('kind', '=', 'travel')
     .where('cancelled', '=', 0)
     .orderBy('completed_at', 'desc')
     .orderBy('order_lines.position')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(rowLimit(1)),
+);
+
+/** The first trip of the last visit to the same site, whoever made it. */
+const lastKmTo = async (context, { customer_id, site_address }) => {
+  const [trip] = await selectLastTrip(context, { customer_id, site_address });
   return trip?.qty ?? null;
 };
 
@@ -88,7 +99,7 @@ export const presentOrder = async (context, content) => {
     travel_cost,
     ...order
   } = content;
-  const history = await deviceHistory(context, order.device_id, HISTORY_LENGTH);
+  const history = await recentHistory(context, order.device_id);
   return Object.assign(order, {
     digest: order.digest ?? orderDigest(order),
     signed:

@@ -5,7 +5,8 @@ import { isDelayed, isOpen } from '../../../domain/orderStatus.js';
 import { totalsFromSubtotal } from '../../../domain/totals.js';
 import { visible } from '../access/visibility.js';
 import { RUNNING_LOW } from '../catalog/stockItems.js';
-import { filtered, pageOf, searched } from '../database/lists.js';
+import { filtered, pageOf, rowLimit, searched } from '../database/lists.js';
+import { prepared } from '../database/prepared.js';
 
 export const OPEN = sql`orders.closed_at is null`;
 export const URGENT = sql`orders.priority = 'urgent'`;
@@ -53,13 +54,35 @@ export const liveFields = ({ company, today }, order) => ({
   ...(isOpen(order) && totalsFromSubtotal(order.subtotal, company.vat_rate, order.is_warranty)),
 });
 
+// Field by field, because taking a row apart with `...rest` is ten times slower.
 const presentRow = (context, row) => {
-  const { position, customer_name, address, type, site_address, assignee_name, ...order } = row;
-  return Object.assign(order, liveFields(context, order), {
-    customer: { name: customer_name, address },
-    device: { type, site_address },
-    assignee: order.assignee_id && { name: assignee_name },
-  });
+  const { delayed, vat = row.vat, total = row.total } = liveFields(context, row);
+  return {
+    id: row.id,
+    number: row.number,
+    status: row.status,
+    priority: row.priority,
+    description: row.description,
+    work_note: row.work_note,
+    due_date: row.due_date,
+    delayed,
+    customer_id: row.customer_id,
+    device_id: row.device_id,
+    assignee_id: row.assignee_id,
+    is_warranty: row.is_warranty,
+    subtotal: row.subtotal,
+    vat,
+    total,
+    completed_at: row.completed_at,
+    pdf_key: row.pdf_key,
+    hold_reason: row.hold_reason,
+    short_item: row.short_item,
+    late_lines: row.late_lines,
+    received_at: row.received_at,
+    customer: { name: row.customer_name, address: row.address },
+    device: { type: row.type, site_address: row.site_address },
+    assignee: row.assignee_id && { name: row.assignee_name },
+  };
 };
 
 const presentRows = async (context, query) =>
@@ -91,16 +114,19 @@ export const openOrdersWhere = (context, column, id) =>
       .where(`orders.${column}`, '=', id)
       .where(OPEN)
       .orderBy('orders.position')
-      .limit(LIMITS.pageSize),
+      .limit(rowLimit(LIMITS.pageSize)),
   );
 
-export const deviceHistory = (context, deviceId, limit) =>
-  presentRows(
-    context,
+/** Gives a function that reads a device's latest completed orders, `length` of them at most. */
+export const deviceHistoryOfLength = (length) => {
+  const select = prepared((context, { deviceId }) =>
     orderRows(context)
       .select('work_note')
       .where('device_id', '=', deviceId)
       .where('completed_at', 'is not', null)
       .orderBy('completed_at', 'desc')
-      .limit(limit),
+      .limit(rowLimit(length)),
   );
+  return async (context, deviceId) =>
+    (await select(context, { deviceId })).map((row) => presentRow(context, row));
+};

@@ -11,7 +11,7 @@ import {
   signatureQuery,
   workloadQuery,
 } from '../../../domain/schemas/orders.js';
-import { findVisible, visible } from '../access/visibility.js';
+import { findVisible, visibleRow } from '../access/visibility.js';
 import { once } from '../database/retries.js';
 import { storedPdf } from '../http/pdf.js';
 import { changeOrder, insertOrder, markReceived, workload } from './assigning.js';
@@ -36,7 +36,7 @@ const orderChange = (route, access, body, change, summary) => ({
   body,
   write: async (tx, { id, body: input }) => {
     await once(tx, [route, id], input, (eventId) => change(tx, id, input, eventId));
-    const order = await visible(tx, 'orders').selectAll().where('id', '=', id).executeTakeFirst();
+    const order = await visibleRow(tx, 'orders', id);
     // A retry succeeds even if the order has gone to someone else since the first try.
     return order ? presentOrder(tx, await withRecordContent(tx, order)) : { id };
   },

@@ -3,19 +3,23 @@ import { isOpen } from '../../../domain/orderStatus.js';
 import { orderDigest, signatureCovers } from '../../../domain/signature.js';
 import { findVisible } from '../access/visibility.js';
 import { plausibleInstant } from '../clock.js';
+import { prepared } from '../database/prepared.js';
 import { insert, update, writeForCompany } from '../database/writes.js';
 import { readSignature } from '../documents/signatureImage.js';
 import { Problem } from '../problem.js';
 import { withSignedContent } from './orderDetail.js';
 import { recordEvent } from './timeline.js';
 
-export const findSignature = ({ db }, orderId, key) =>
+const selectSignature = prepared(({ db }, { orderId, key }) =>
   db
     .selectFrom('signatures')
     .select(['digest', 'signed_at', 'png'])
     .where('id', '=', key)
-    .where('order_id', '=', orderId)
-    .executeTakeFirst();
+    .where('order_id', '=', orderId),
+);
+
+export const findSignature = async (context, orderId, key) =>
+  (await selectSignature(context, { orderId, key }))[0];
 
 /** The same upload always gets the same key, so that a retry stores nothing new. */
 const signatureKey = (orderId, digest, upload) =>

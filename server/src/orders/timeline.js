@@ -1,3 +1,4 @@
+import { prepared } from '../database/prepared.js';
 import { insert } from '../database/writes.js';
 
 /** `id` is the write's retry id, by which a phone sees that an order already holds that write. */
@@ -12,11 +13,13 @@ export const recordEvent = (tx, orderId, kind, details = {}, id) =>
     details,
   });
 
-export const timelineOf = ({ db }, orderId) =>
+const selectTimeline = prepared(({ db }, { orderId }) =>
   db
     .selectFrom('order_events')
     .innerJoin('users', 'users.id', 'order_events.user_id')
     .select(['order_events.id', 'at', 'user_id', 'users.name as user_name', 'kind', 'details'])
     .where('order_id', '=', orderId)
-    .orderBy('position')
-    .execute();
+    .orderBy('position'),
+);
+
+export const timelineOf = (context, orderId) => selectTimeline(context, { orderId });
