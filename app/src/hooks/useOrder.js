@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isId } from '../../../domain/schemas/fields.js';
 import { selectOrder } from '../store/cache/orderSelectors';
@@ -16,9 +17,11 @@ const useOrder = (id) => {
     (state) => !isId(id) || state.cache.orders[id] || state.cache.watched.includes(id),
   );
 
-  useEffect(() => {
-    if (isId(id)) dispatch(openOrder(id));
-  }, [dispatch, id]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isId(id)) dispatch(openOrder(id));
+    }, [dispatch, id]),
+  );
 
   return {
     order,

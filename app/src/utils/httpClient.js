@@ -27,7 +27,9 @@ const readAnswer = ({ status, headers, data }, wantsFile) => {
   if (!isSuccess && typeof body?.code === 'string') {
     throw new Problem(body.code, { ...body, status });
   }
-  throw new Problem('unreachable', { status });
+  // A proxy in front of the server may have a size limit of its own, which no retry would pass.
+  if (status === 413) throw new Problem('too_large_for_proxy', { status });
+  throw new Problem('unreachable');
 };
 
 /**

@@ -20,3 +20,10 @@ export const sharingNextRun = () => {
     return next;
   };
 };
+
+/** Waits for a task, but no longer than this. The task itself goes on. */
+export const atMost = (milliseconds, task) => {
+  let timer;
+  const timeUp = new Promise((resolve) => (timer = setTimeout(resolve, milliseconds)));
+  return Promise.race([task, timeUp]).finally(() => clearTimeout(timer));
+};

@@ -23,7 +23,7 @@ const rowsOf = (cache, prefix) =>
 
 const cacheFrom = (head, rows) => {
   const cache = { ...head.fields, ...Object.fromEntries(TABLES.map((table) => [table, {}])) };
-  for (const [name, value] of rows.filter(([name]) => name !== HEAD)) {
+  for (const [name, value] of rows) {
     const table = name.slice(0, name.indexOf('|'));
     cache[table][name.slice(table.length + 1)] = value;
   }
@@ -37,11 +37,16 @@ export const createCacheStorage = (storage) => {
 
   return {
     load: async (owner) => {
-      const rows = await storage.readUnder(prefixOf(owner));
-      const head = rows.find(([name]) => name === HEAD)?.[1];
-      const isWhole = head?.format === FORMAT && rows.every(([, value]) => value !== null);
-      stored = isWhole ? { cache: cacheFrom(head, rows), stamp: head.stamp } : null;
-      return stored?.cache;
+      stored = null;
+      const all = await storage.readUnder(prefixOf(owner));
+      const head = all.find(([name]) => name === HEAD)?.[1];
+      if (head?.format !== FORMAT) return undefined;
+      const rows = all.filter(([name, value]) => name !== HEAD && value);
+      const cache = cacheFrom(head, rows);
+      // What is left of a damaged cache serves until the next sync, which then brings everything.
+      if (rows.length !== head.rowCount) return { ...cache, cursor: null };
+      stored = { cache, stamp: head.stamp };
+      return cache;
     },
 
     save: async (owner, cache) => {
@@ -54,10 +59,11 @@ export const createCacheStorage = (storage) => {
       const rows = rowsOf(cache, prefix);
       const stamp = newId();
       stored = null;
-      await storage.remove(oldKeys.filter((key) => !rows.has(key)));
+      await storage.remove(oldKeys.filter((key) => !rows.has(key) && key !== prefix + HEAD));
       await storage.write([...rows].filter(([key, value]) => before.get(key) !== value));
       // The head holds the sync cursor. Written last, it never claims more than the rows have.
-      await storage.write([[prefix + HEAD, { format: FORMAT, stamp, fields: headOf(cache) }]]);
+      const head = { format: FORMAT, stamp, rowCount: rows.size, fields: headOf(cache) };
+      await storage.write([[prefix + HEAD, head]]);
       stored = { cache, stamp };
     },
 

@@ -1,14 +1,27 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
+import { answerFromOrders } from '../../services/offline/answerFromOrders';
 import { attempt, isTransient } from '../../utils/Problem';
 import { send } from '../send';
+import { selectIsOnline } from '../sync/connectionSlice';
 import { answerKept, answerWithdrawn } from './cacheSlice';
+import { selectOrders } from './orderSelectors';
 
-export const answerKey = ({ url, params }) =>
+const answerKey = ({ url, params }) =>
   `${url}?${new URLSearchParams(Object.entries(params).sort())}`;
 
-/** The last answer to a read, or the first page of a list, from before the connection went. */
-export const selectLastAnswer = (state, request) =>
-  request ? state.cache.answers[answerKey(request)] : undefined;
+const deriveAnswer = weakMapMemoize((orders, requestJson) =>
+  answerFromOrders(Object.values(orders), JSON.parse(requestJson)),
+);
+
+/** The last answer to a read, or a list's first page. Offline, the cached orders may stand in. */
+export const selectLastAnswer = (state, request) => {
+  if (!request) return undefined;
+  const kept = state.cache.answers[answerKey(request)];
+  return kept || selectIsOnline(state)
+    ? kept
+    : deriveAnswer(selectOrders(state), JSON.stringify(request));
+};
 
 const read = async (request, { dispatch }) => {
   const result = await attempt(dispatch(send(request)));

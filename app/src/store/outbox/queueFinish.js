@@ -3,12 +3,15 @@ import { signatureCovers } from '../../../../domain/signature.js';
 import { isFinish, isRefused, isUnsent, mustWait } from '../../services/offline/sendingOrder';
 import { newId } from '../../utils/ids';
 import { checked, Problem } from '../../utils/Problem';
-import { selectOrder } from '../cache/orderSelectors';
+import { atMost } from '../../utils/taskQueues';
 import { selectIsOnline } from '../sync/connectionSlice';
 import { syncNow } from '../sync/syncNow';
 import { retryEntry } from './attention';
 import { selectEntries } from './outboxSlice';
 import { queueOnOrder } from './queueWork';
+
+// How long a customer is kept waiting on a weak signal. The app goes on trying afterwards.
+const PATIENCE_MS = 8000;
 
 const unsentFinish = (state, orderId) =>
   selectEntries(state).findLast(
@@ -19,11 +22,12 @@ const unsentFinish = (state, orderId) =>
 const tryAtOnce = (orderId) => async (dispatch, getState) => {
   const wasOnline = selectIsOnline(getState());
   const round = dispatch(syncNow());
-  if (wasOnline) await round;
-  if (selectOrder(getState(), orderId)?.status === 'completed') return { outcome: 'completed' };
+  if (wasOnline) await atMost(PATIENCE_MS, round);
   const entry = unsentFinish(getState(), orderId);
-  if (entry && isRefused(entry)) throw new Problem(entry.problem.code, entry.problem);
-  if (entry && mustWait(entry, selectEntries(getState()).filter(isRefused))) {
+  // Signed out meanwhile, the entry is out of sight but still waiting.
+  if (!entry) return { outcome: getState().session.token ? 'completed' : 'waiting' };
+  if (isRefused(entry)) throw new Problem(entry.problem.code, entry.problem);
+  if (mustWait(entry, selectEntries(getState()).filter(isRefused))) {
     throw new Problem('finish_blocked');
   }
   return { outcome: 'waiting' };

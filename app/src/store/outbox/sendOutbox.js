@@ -79,7 +79,7 @@ export const sendOutbox = () => async (dispatch, getState) => {
       await dispatch(record(entry.id, outcome));
     } else if (!isTransient(error) && !endsSession(error)) {
       await dispatch(record(entry.id, { status: 'refused', problem: error.toJSON() }));
-    } else if (error.status === 500 || error.status === 413) {
+    } else if (error.status === 500) {
       stalledLanes.add(laneOf(entry));
     } else {
       throw error;

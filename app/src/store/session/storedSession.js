@@ -37,6 +37,15 @@ export const restoreSession =
       await dispatch(session?.token ? open(session) : sessionClosed({ server: session?.server }));
     });
 
+/** Tabs of one browser share a sign-in. Takes on the stored one, if it is not this tab's. */
+export const followStoredSession =
+  () =>
+  async (dispatch, getState, { storage, writeInTurn }) => {
+    const isOwn = async () =>
+      ((await storage.read(SESSION_KEY))?.token ?? null) === getState().session.token;
+    if (!(await writeInTurn(isOwn))) await dispatch(restoreSession());
+  };
+
 export const beginSession =
   (session) =>
   (dispatch, getState, { storage, cacheStorage, writeInTurn }) =>

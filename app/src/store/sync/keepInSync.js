@@ -1,7 +1,9 @@
 import { isInBackground, watchDevice } from '../../services/offline/deviceEvents';
+import { watchOtherTabs } from '../../services/offline/otherTabs';
 import { isWaiting } from '../../services/offline/sendingOrder';
 import { selectEntries } from '../outbox/outboxSlice';
-import { restoreSession } from '../session/storedSession';
+import { reloadOutbox } from '../outbox/storedOutbox';
+import { followStoredSession, restoreSession } from '../session/storedSession';
 import { connectionLost } from './connectionSlice';
 import { syncNow } from './syncNow';
 
@@ -28,7 +30,11 @@ export const keepInSync = ({ dispatch, getState }) => {
   };
 
   dispatch(restoreSession()).then(poll);
-  const stopWatching = watchDevice({
+  const stopWatchingTabs = watchOtherTabs(async () => {
+    await dispatch(followStoredSession());
+    await dispatch(reloadOutbox());
+  });
+  const stopWatchingDevice = watchDevice({
     onWake: poll,
     onDisconnect: () => dispatch(connectionLost()),
   });
@@ -36,6 +42,7 @@ export const keepInSync = ({ dispatch, getState }) => {
   return () => {
     isStopped = true;
     clearTimeout(timer);
-    stopWatching();
+    stopWatchingTabs();
+    stopWatchingDevice();
   };
 };
