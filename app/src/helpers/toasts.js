@@ -4,7 +4,7 @@ import { problemText } from './problemText';
 const BRIEF_MS = 3000;
 const TIME_TO_ACT_MS = 7000;
 
-/** `kind` is success, error or info. `action` is a button, as `{ label, onPress }`. */
+/** `kind` is success, error, warning or info. `action` is a button, as `{ label, onPress }`. */
 export const showToast = (text, { kind = 'success', action } = {}) =>
   Toast.show({
     type: kind,

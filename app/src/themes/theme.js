@@ -41,7 +41,15 @@ const theme = {
   shadow: '0 1px 3px rgba(0, 22, 43, 0.2)',
   touch: 48,
   toolbarHeight: 56,
-  widths: { dialog: 440, sheet: 640, readable: 760, desk: 1280, drawer: 264, openDrawerFrom: 1000 },
+  widths: {
+    dialog: 440,
+    sheet: 640,
+    readable: 760,
+    desk: 1280,
+    drawer: 264,
+    openDrawerFrom: 1000,
+    tableFrom: 1180,
+  },
 };
 
 export default theme;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import theme from '../../themes/theme';
 
 /** Fields side by side where each can be `minWidth` wide, and otherwise one under the other. */
-const FieldRow = ({ minWidth = 200, children }) => (
-  <View style={styles.row}>
+const FieldRow = ({ minWidth = 200, gap = 'md', children }) => (
+  <View style={[styles.row, { gap: theme.space[gap] }]}>
     {Children.map(
       children,
       (child) => child && <View style={[styles.cell, { flexBasis: minWidth }]}>{child}</View>,
@@ -13,7 +13,7 @@ const FieldRow = ({ minWidth = 200, children }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { flexGrow: 1, flexShrink: 1 },
 });
 

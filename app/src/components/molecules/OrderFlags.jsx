@@ -4,7 +4,7 @@ import { useFormat } from '../../context/formatContext';
 import Flag from '../atoms/Flag';
 
 /** An order's flags, to stand in a row that wraps. */
-const OrderFlags = ({ order }) => {
+const OrderFlags = ({ order, withoutHold }) => {
   const { t } = useTranslation();
   const today = useFormat().today();
   return (
@@ -13,7 +13,7 @@ const OrderFlags = ({ order }) => {
         <Flag icon="clock-alert" color="danger" label={t('common.delayed')} />
       )}
       {isUrgent(order) && <Flag icon="flag" color="warning" label={t('common.urgent')} />}
-      {isOpen(order) && Boolean(order.hold_reason) && (
+      {!withoutHold && isOpen(order) && Boolean(order.hold_reason) && (
         <Flag icon="pause-circle" color="secondary" label={t('common.onHold')} />
       )}
       {order.is_warranty && (

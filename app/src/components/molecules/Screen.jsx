@@ -1,13 +1,14 @@
 import { DrawerActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FrameContext } from '../../context/frameContext';
 import { menuEntry } from '../../data/menu';
 import layoutStyles from '../../styles/layoutStyles';
 import theme from '../../themes/theme';
 import Toolbar from '../atoms/Toolbar';
+import Footer from './Footer';
 import ScrollBody from './ScrollBody';
 
 const useLeadingButton = () => {
@@ -69,7 +70,7 @@ const Screen = ({
       </SafeAreaView>
       {Boolean(footer) && (
         <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.footerGround}>
-          <View style={[layoutStyles.column, styles.footer]}>{footer}</View>
+          <Footer>{footer}</Footer>
         </SafeAreaView>
       )}
     </KeyboardAvoidingView>
@@ -78,16 +79,7 @@ const Screen = ({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: theme.colors.background },
-  footerGround: {
-    borderTopWidth: 1,
-    borderTopColor: theme.colors.divider,
-    backgroundColor: theme.colors.surface,
-  },
-  footer: {
-    gap: theme.space.sm,
-    paddingHorizontal: theme.space.lg,
-    paddingVertical: theme.space.md,
-  },
+  footerGround: { backgroundColor: theme.colors.surface },
 });
 
 export default Screen;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { LIMITS } from '../../../../domain/limits.js';
@@ -7,14 +7,29 @@ import theme from '../../themes/theme';
 import Icon from '../atoms/Icon';
 import IconButton from '../atoms/IconButton';
 
-/** Keeps its own text, so that typing never waits for the list that it filters. */
-const SearchBox = ({ label, initialText = '', onSearch, style, ...props }) => {
+const PAUSE_MS = 200;
+
+/**
+ * Keeps its own text, so that typing never waits for the list that it filters. A search that asks
+ * the server is `debounced`: it waits for a pause in the typing.
+ */
+const SearchBox = ({ label, initialText = '', onSearch, debounced, style, ...props }) => {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
+  const [pending, setPending] = useState(null);
   const change = (typed) => {
     setText(typed);
-    onSearch(typed);
+    if (debounced) setPending(typed);
+    else onSearch(typed);
   };
+  const search = useEffectEvent(onSearch);
+
+  useEffect(() => {
+    if (pending === null) return undefined;
+    const timer = setTimeout(() => search(pending), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [pending]);
+
   return (
     <View style={[styles.frame, style]}>
       <TextInput

@@ -18,7 +18,7 @@ const SNAP_POINTS = ['100%'];
 const SLIDE = { duration: 200 };
 
 /** A bottom sheet, open for as long as it is mounted. Its children scroll by themselves. */
-const Sheet = ({ title, onClose, children }) => {
+const Sheet = ({ title, swipeable = true, onClose, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -33,7 +33,7 @@ const Sheet = ({ title, onClose, children }) => {
         animationConfigs={SLIDE}
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
-        enablePanDownToClose
+        enablePanDownToClose={swipeable}
         onClose={onClose}
         accessible={false}
         accessibilityRole={null}

@@ -9,6 +9,7 @@ import Text from '../atoms/Text';
 const KINDS = {
   success: { icon: 'check-circle', ground: 'success' },
   error: { icon: 'alert-circle', ground: 'danger' },
+  warning: { icon: 'alert', ground: 'warning' },
   info: { icon: 'information', ground: 'text' },
 };
 
@@ -34,7 +35,7 @@ const renderToast = ({ type, text1, isVisible, hide, props: { action } }) =>
     </View>
   );
 
-const config = { success: renderToast, error: renderToast, info: renderToast };
+const config = Object.fromEntries(Object.keys(KINDS).map((kind) => [kind, renderToast]));
 
 /** Toasts stand over the toolbar's title, where they hide neither a button nor the keyboard. */
 const ToastHost = () => (

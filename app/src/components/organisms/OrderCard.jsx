@@ -11,6 +11,7 @@ import Icon from '../atoms/Icon';
 import Text from '../atoms/Text';
 import Touchable from '../atoms/Touchable';
 import OrderFlags from '../molecules/OrderFlags';
+import OrderSnags from '../molecules/OrderSnags';
 import StatusChip from '../molecules/StatusChip';
 
 /** `children` go under the problem. Given `selected`, the card is a checkbox. */
@@ -49,6 +50,7 @@ const OrderCard = ({ order, selected, onPress, style, children, ...props }) => {
         <Text variant="small" numberOfLines={2}>
           {order.description}
         </Text>
+        <OrderSnags order={order} />
         {children}
         <View style={[layoutStyles.wrap, styles.foot]}>
           <Flag
@@ -56,7 +58,7 @@ const OrderCard = ({ order, selected, onPress, style, children, ...props }) => {
             icon={DEVICE_ICONS[order.device.type]}
             label={t(`common.deviceType.${order.device.type}`)}
           />
-          <OrderFlags order={order} />
+          <OrderFlags order={order} withoutHold />
           <Text variant="small" bold color={ink} style={styles.date}>
             {format.nearDate(order.due_date)}
           </Text>

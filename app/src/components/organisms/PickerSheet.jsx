@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import theme from '../../themes/theme';
+import Footer from '../molecules/Footer';
 import SearchBox from '../molecules/SearchBox';
 import Sheet from '../molecules/Sheet';
 import PagedList from './PagedList';
@@ -9,6 +10,7 @@ const PickerSheet = ({
   title,
   searchLabel,
   onSearch,
+  debounced,
   autoFocus,
   onClose,
   bottom,
@@ -19,26 +21,20 @@ const PickerSheet = ({
       <SearchBox
         label={searchLabel}
         onSearch={onSearch}
+        debounced={debounced}
         autoFocus={autoFocus}
         style={styles.search}
       />
     )}
     <PagedList {...listProps} onRefresh={undefined} />
-    {bottom && <View style={styles.bottom}>{bottom}</View>}
+    {bottom && <Footer>{bottom}</Footer>}
   </Sheet>
 );
 
-const { colors, space } = theme;
+const { space } = theme;
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.lg, marginVertical: space.sm },
-  bottom: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
 });
 
 export default PickerSheet;

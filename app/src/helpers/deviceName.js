@@ -1,0 +1,1 @@
+export const deviceName = ({ make, model }) => [make, model].filter(Boolean).join(' ');

@@ -1,0 +1,64 @@
+import { useMemo, useState } from 'react';
+import CustomerService from '../services/api/customers/CustomerService';
+import DeviceService from '../services/api/devices/DeviceService';
+import OrderService from '../services/api/orders/OrderService';
+import useAction from './useAction';
+import usePagedList from './usePagedList';
+import useQuery from './useQuery';
+
+/** What the editor starts from: `{ order?, customer?, device? }`, by the ids that it was opened with. */
+export const useEditorStart = ({ id, customerId, deviceId }) => {
+  const request =
+    (id && OrderService.get(id)) ||
+    (deviceId && DeviceService.get(deviceId)) ||
+    (customerId && CustomerService.get(customerId));
+  const query = useQuery(request || null);
+  const record = query.data;
+  const data = useMemo(() => {
+    if (!id && !deviceId && !customerId) return {};
+    if (!record) return undefined;
+    if (id) return { order: record, customer: record.customer, device: record.device };
+    return deviceId ? { customer: record.customer, device: record } : { customer: record };
+  }, [id, customerId, deviceId, record]);
+  return { ...query, data };
+};
+
+/** An edit sends only what differs from `before`, so it undoes nobody else's change. */
+export const useSaveOrder = (orderId) => {
+  const { submit } = useAction((fields, retryId) =>
+    orderId
+      ? OrderService.update(orderId, { ...fields, change_id: retryId })
+      : OrderService.create({ ...fields, id: retryId }),
+  );
+  return (order, before) =>
+    submit(
+      Object.fromEntries(
+        Object.entries(order).filter(([name, value]) => !orderId || value !== before[name]),
+      ),
+    );
+};
+
+export const useCustomerSearch = () => {
+  const [query, setQuery] = useState('');
+  const list = usePagedList(CustomerService.list({ q: query.trim(), active: true }));
+  return { list, query, setQuery };
+};
+
+/** The chosen customer's active `devices`, and the `openOrders` of the chosen device. */
+export const useOrderSite = (customer, device) => {
+  const fullCustomer = useQuery(customer ? CustomerService.get(customer.id) : null);
+  const fullDevice = useQuery(device ? DeviceService.get(device.id) : null);
+  const devices = (fullCustomer.data ?? customer)?.devices;
+  return {
+    devices: {
+      ...fullCustomer,
+      loading: !devices && fullCustomer.loading,
+      items: devices?.filter(({ active }) => active) ?? [],
+    },
+    openOrders: fullDevice.data?.open_orders ?? [],
+    addCustomer: useAction((fields, id) => CustomerService.create({ ...fields, id })).submit,
+    addDevice: useAction((fields, id) =>
+      DeviceService.create({ ...fields, id, customer_id: customer.id }),
+    ).submit,
+  };
+};

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ListRow from '../../../components/molecules/ListRow';
+import Section from '../../../components/molecules/Section';
+import { menuEntry } from '../../../data/menu';
+import { ROUTES } from '../../../data/routes';
+
+const STEPS = [ROUTES.Users, ROUTES.Warehouse, ROUTES.Settings];
+
+/** What a new company sees until it has an order. */
+const FirstSteps = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Section flush title={t('dashboard.empty')} icon="clipboard-plus">
+      {STEPS.map((name) => (
+        <ListRow
+          key={name}
+          icon={menuEntry(name).icon}
+          title={t(`dashboard.step.${name}`)}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
+    </Section>
+  );
+};
+
+export default FirstSteps;
