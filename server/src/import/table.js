@@ -70,6 +70,12 @@ const findHeader = (rows, { required, fieldOf }) => {
 // ="007" is how programs stop a spreadsheet from dropping the zeros.
 const cellText = (cell = '') => cell.trim().replace(/^="(.*)"$/, '$1');
 
+/** A last row that only sums the others. Left in, it would become a service called Total. */
+const isTotal = (values) => {
+  const words = Object.values(values).filter((text) => /\p{L}/u.test(text));
+  return words.length === 1 && /^((grand |sub)?total(s|es)?|suma?):?$/i.test(words[0]);
+};
+
 /**
  * Splits a file's text into `records` of `{ row, values }`, with values by field, as text. A record
  * whose cells cannot be told apart has a `problem` too.
@@ -91,6 +97,7 @@ export const readTable = (rawText, columns) => {
       // An unquoted 12,50 between commas has moved every cell after it.
       problem: !cells.slice(headings.length).every(isBlank) && fieldProblem('extra_cells'),
     }));
+  if (records.length > 0 && isTotal(records.at(-1).values)) records.pop();
   if (records.length > LIMITS.importRows) {
     throw new FileProblem('too_many_rows', { max: LIMITS.importRows });
   }
