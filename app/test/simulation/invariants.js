@@ -150,6 +150,14 @@ const INVARIANTS = [
   phonesAgreeWithServer,
 ];
 
+/** Holds at every moment: a line that is both in the outbox and in the cache shows once. */
+export const checkScreen = (phone, orderIds) => {
+  for (const order of orderIds.map((id) => phone.order(id)).filter(Boolean)) {
+    const ids = Object.values(order.lines).flatMap((lines) => lines.map((line) => line.id));
+    assert.equal(new Set(ids).size, ids.length, `A line shows twice on ${order.number}`);
+  }
+};
+
 /** Throws unless the end of a run is right, and gives the orders as the server has them. */
 export const checkInvariants = async (world) => {
   const server = await readServer(world);

@@ -6,7 +6,7 @@ import { openOrder } from '../../src/store/sync/syncNow';
 import { attempt } from '../../src/utils/Problem';
 import { Phone } from '../support/phone';
 import { diceFor } from './dice';
-import { checkInvariants } from './invariants';
+import { checkInvariants, checkScreen } from './invariants';
 import { createLedger, watchOutbox } from './ledger';
 import { createNetwork } from './network';
 import { officeMove } from './officeMoves';
@@ -98,6 +98,7 @@ const takeStep = async (world, network) => {
   await revive(world, holder);
   await steps[world.dice.weighted(STEP_WEIGHTS)]();
   await phone.idle();
+  checkScreen(phone, world.orderIds);
 };
 
 /** One disturbed working day, which the seed decides. Adds what happened in it to `tally`. */
