@@ -16,7 +16,7 @@ const project = (displayName, platform, options) => {
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
       '^(yup|big\\.js|@date-fns/tz)$': '<rootDir>/node_modules/$1',
       '^@noble/(.*)$': '<rootDir>/node_modules/@noble/$1',
-      '\\.wasm$': '<rootDir>/test/support/mocks/asset.js',
+      '\\.(wasm|html)$': '<rootDir>/test/support/mocks/asset.js',
     },
     transform: {
       '\\.[jt]sx?$': [
