@@ -20,6 +20,7 @@ export const ROUTES = {
   Order: 'Order',
   Signature: 'Signature',
   Document: 'Document',
+  SavedDocuments: 'SavedDocuments',
 
   Customer: 'Customer',
   CustomerEditor: 'CustomerEditor',

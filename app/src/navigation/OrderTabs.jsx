@@ -1,0 +1,70 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { isOpen } from '../../../domain/orderStatus.js';
+import TabBar from '../components/molecules/TabBar';
+import { ORDER_TABS } from '../data/orderTabs';
+import { useOrderContext } from '../screens/App/Work/orderContext';
+import OrderScreen from '../screens/App/Work/OrderScreen';
+import PartsTab from '../screens/App/Work/tabs/PartsTab';
+import ServicesTab from '../screens/App/Work/tabs/ServicesTab';
+import SummaryTab from '../screens/App/Work/tabs/SummaryTab';
+import TravelTab from '../screens/App/Work/tabs/TravelTab';
+import TotalBar from '../screens/App/Work/TotalBar';
+
+const Tabs = createBottomTabNavigator();
+
+const TAB_SCREENS = {
+  parts: PartsTab,
+  services: ServicesTab,
+  travel: TravelTab,
+  summary: SummaryTab,
+};
+
+/** Each tab has an address of its own, such as `order/<id>/parts`. */
+export const ORDER_PATH = {
+  path: 'order/:id',
+  screens: Object.fromEntries(Object.keys(TAB_SCREENS).map((name) => [name, name])),
+};
+
+const OrderTabBar = ({ state, navigation }) => {
+  const { t } = useTranslation();
+  const { order } = useOrderContext();
+  const tabs = state.routes.map(({ name }, index) => ({
+    label: t(`work.tabs.${name}`),
+    icon: ORDER_TABS[name].icon,
+    count: order[name]?.length,
+    isCurrent: index === state.index,
+    onPress: () => navigation.navigate(name),
+  }));
+  return (
+    <>
+      <TotalBar />
+      <TabBar tabs={tabs} />
+    </>
+  );
+};
+
+/** Whoever has the work to do starts on Parts, and everyone else on Summary. */
+const TabNavigator = () => {
+  const { order, isMine } = useOrderContext();
+  return (
+    <Tabs.Navigator
+      initialRouteName={isMine && isOpen(order) ? 'parts' : 'summary'}
+      backBehavior="none"
+      tabBar={(props) => <OrderTabBar {...props} />}
+      screenOptions={{ headerShown: false, title: order.number }}
+    >
+      {Object.entries(TAB_SCREENS).map(([name, component]) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+};
+
+const OrderTabs = ({ route }) => (
+  <OrderScreen key={route.params.id} id={route.params.id}>
+    <TabNavigator />
+  </OrderScreen>
+);
+
+export default OrderTabs;

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { siteAddress } from '../../../../../domain/devices.js';
+import Button from '../../../components/atoms/Button';
+import Text from '../../../components/atoms/Text';
+import OrderStatement from '../../../components/organisms/OrderStatement';
+import WorkNoteDialog from '../../../components/organisms/WorkNoteDialog';
+import { useFormat } from '../../../context/formatContext';
+import layoutStyles from '../../../styles/layoutStyles';
+import theme from '../../../themes/theme';
+
+/** Everything that the signature covers. The total stays in sight while the rest scrolls. */
+const CustomerCopy = ({ order, onSaveNote }) => {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const [isWritingNote, setWritingNote] = useState(false);
+  const { customer, device } = order;
+  return (
+    <View style={styles.card}>
+      <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.content}>
+        <View>
+          <Text bold>{customer.name}</Text>
+          <Text variant="small" color="muted">
+            {[siteAddress(order), `${device.make} ${device.model}`, device.serial].join(' · ')}
+          </Text>
+        </View>
+        {Boolean(order.work_note) && <Text>{order.work_note}</Text>}
+        <OrderStatement order={order} withoutTotal />
+        {!order.work_note && onSaveNote && (
+          <Button
+            kind="text"
+            icon="pencil"
+            label={t('work.note.add')}
+            onPress={() => setWritingNote(true)}
+          />
+        )}
+      </ScrollView>
+      <View accessible style={[layoutStyles.spread, styles.total]}>
+        <View style={layoutStyles.shrink}>
+          <Text bold color="onDark" maxFontSizeMultiplier={1.3}>
+            {t('work.totals.total')}
+          </Text>
+          <Text variant="caption" color="onDarkMuted" maxFontSizeMultiplier={1.3}>
+            {order.is_warranty
+              ? t('signature.warranty')
+              : t('signature.includesVat', { vat: money(order.vat) })}
+          </Text>
+        </View>
+        <Text variant="figure" color="onDark" maxFontSizeMultiplier={1.3}>
+          {money(order.total)}
+        </Text>
+      </View>
+      {isWritingNote && (
+        <WorkNoteDialog note="" onSave={onSaveNote} onClose={() => setWritingNote(false)} />
+      )}
+    </View>
+  );
+};
+
+const { colors, space } = theme;
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: theme.radius.md,
+    backgroundColor: colors.surface,
+    boxShadow: theme.shadow,
+  },
+  content: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  total: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    backgroundColor: colors.primary,
+  },
+});
+
+export default CustomerCopy;

@@ -1,0 +1,121 @@
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { isOpen } from '../../../../../domain/orderStatus.js';
+import { signatureCovers } from '../../../../../domain/signature.js';
+import Button from '../../../components/atoms/Button';
+import EmptyState from '../../../components/molecules/EmptyState';
+import FormSubmit from '../../../components/molecules/form/FormSubmit';
+import FormText from '../../../components/molecules/form/FormText';
+import SignaturePad from '../../../components/organisms/SignaturePad/SignaturePad';
+import { isSignature } from '../../../helpers/ink';
+import layoutStyles from '../../../styles/layoutStyles';
+import theme from '../../../themes/theme';
+import CustomerCopy from './CustomerCopy';
+
+// A phone on its side has no room for anything above the pad.
+const SIDE_BY_SIDE_UNDER = 500;
+const PAD_SHARE_OF_HEIGHT = 0.3;
+
+/** The form's `ink`, which counts only while the order is what the customer saw as they began. */
+const useInk = (order) => {
+  const { t } = useTranslation();
+  const { values, setValues, submitCount } = useFormikContext();
+  const validInk = ({ ink }) => (ink && signatureCovers(ink.digest, order) ? ink : null);
+  const ink = validInk(values);
+
+  const problem = () => {
+    if (values.ink && !ink) return t('problems.signature_outdated');
+    if (submitCount === 0 || isSignature(ink)) return undefined;
+    return t(ink ? 'signature.onlyTaps' : 'signature.signFirst');
+  };
+
+  const onChange = (redraw) =>
+    setValues((current) => {
+      const drawn = redraw(validInk(current));
+      return { ...current, ink: drawn ? { ...drawn, digest: order.digest } : '' };
+    });
+
+  return { ink, onChange, error: problem() };
+};
+
+/** What the customer reads, the name field, the pad and its two buttons. Only the first scrolls. */
+const SigningSheet = ({ order, padRef, onSaveNote }) => {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const { values, setFieldValue, isSubmitting, status } = useFormikContext();
+  const pad = useInk(order);
+  const isSideBySide = width > height && height < SIDE_BY_SIDE_UNDER;
+
+  if (order.status !== 'in_progress' && !isSubmitting && !status?.isSaved) {
+    const reason = isOpen(order) ? 'order_not_started' : 'order_closed';
+    return <EmptyState icon="draw" title={t(`problems.${reason}`)} />;
+  }
+
+  return (
+    <View style={[styles.sheet, isSideBySide ? styles.sideBySide : layoutStyles.column]}>
+      <View style={styles.reading}>
+        <CustomerCopy order={order} onSaveNote={pad.ink ? undefined : onSaveNote} />
+        <View>
+          <FormText
+            name="signer_name"
+            label={t('signature.name')}
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+          {values.signer_name === '' && (
+            <Button
+              kind="text"
+              icon="account-arrow-up"
+              label={t('signature.useName', { name: order.customer.name })}
+              onPress={() => setFieldValue('signer_name', order.customer.name)}
+              style={styles.offer}
+            />
+          )}
+        </View>
+      </View>
+      <View style={[styles.signing, isSideBySide && styles.signingBeside]}>
+        <SignaturePad
+          ref={padRef}
+          {...pad}
+          style={
+            isSideBySide
+              ? layoutStyles.fill
+              : [styles.pad, { height: height * PAD_SHARE_OF_HEIGHT }]
+          }
+        />
+        <View style={styles.buttons}>
+          <Button
+            kind="outlined"
+            icon="eraser"
+            label={t('signature.clear')}
+            disabled={isSubmitting}
+            onPress={() => pad.onChange(() => null)}
+          />
+          <View style={styles.confirm}>
+            <FormSubmit quiet kind="success" icon="check-bold" label={t('signature.confirm')} />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const { space, touch } = theme;
+
+const styles = StyleSheet.create({
+  sheet: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  sideBySide: { flexDirection: 'row', gap: space.lg },
+  reading: { flex: 2, gap: space.md, minHeight: touch * 2 },
+  offer: { alignSelf: 'flex-start', marginLeft: -space.md, marginBottom: -space.md },
+  signing: { flexShrink: 1, gap: space.md },
+  signingBeside: { flex: 3 },
+  // The pad gives way to the keyboard instead of going behind it.
+  pad: { flexShrink: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  confirm: { flexGrow: 1 },
+});
+
+export default SigningSheet;

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { isOpen } from '../../../../../domain/orderStatus.js';
+import Notice from '../../../components/molecules/Notice';
+import TitledNotice from '../../../components/molecules/TitledNotice';
+import { ROUTES } from '../../../data/routes';
+import { problemText } from '../../../helpers/problemText';
+import OrderChangesNotice from '../Sync/OrderChangesNotice';
+import { useOrderContext } from './orderContext';
+
+const refusalAdvice = ({ code }, isManager) => {
+  if (code !== 'not_enough_stock') return 'kept';
+  return isManager ? 'bookReceipt' : 'managerTold';
+};
+
+const FinishNotice = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { order, manager } = useOrderContext();
+  const { state, signerName, error } = order.finish;
+  const shortLine = order.parts.find((line) => line.name === error?.params?.item);
+  const openItem = () => navigation.navigate(ROUTES.StockItem, { id: shortLine.item_id });
+  const advice = error && state === 'refused' ? refusalAdvice(error, Boolean(manager)) : state;
+  const headlines = {
+    waiting: () => t('work.finish.connect'),
+    refused: () => problemText(error),
+  };
+  return (
+    <TitledNotice
+      kind={state === 'ready' ? 'success' : 'warning'}
+      icon={state === 'waiting' ? 'cloud-upload' : undefined}
+      title={headlines[state]?.() ?? t(`work.finish.${state}`)}
+      text={t(`work.finish.advice.${advice}`, { name: signerName })}
+      action={manager && shortLine && { label: t('work.finish.openItem'), onPress: openItem }}
+    />
+  );
+};
+
+/** What stands between this order and its completion, at the top of every tab. */
+const OrderNotices = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { order, resume, manager } = useOrderContext();
+  return (
+    <>
+      <OrderChangesNotice orderId={order.id} />
+      {order.status === 'cancelled' && (
+        <TitledNotice icon="cancel" title={t('work.cancel.notice')} text={order.cancel_reason} />
+      )}
+      {order.finish && <FinishNotice />}
+      {order.refusedCount > 0 && (
+        <Notice
+          kind="warning"
+          text={t('work.refused', { count: order.refusedCount })}
+          action={{
+            label: t('work.actions.review'),
+            onPress: () => navigation.navigate(ROUTES.NeedsAttention),
+          }}
+        />
+      )}
+      {isOpen(order) && Boolean(order.hold_reason) && (
+        <Notice
+          icon="pause-circle"
+          text={t('work.hold.notice', { reason: order.hold_reason })}
+          action={{ label: t('work.actions.resume'), onPress: () => resume() }}
+        />
+      )}
+      {manager && order.late_lines && (
+        <Notice
+          kind="warning"
+          text={t('work.lateLines')}
+          action={{
+            label: t('work.actions.markReviewed'),
+            loading: manager.markReviewed.running,
+            onPress: () => manager.markReviewed.run(),
+          }}
+        />
+      )}
+    </>
+  );
+};
+
+export default OrderNotices;

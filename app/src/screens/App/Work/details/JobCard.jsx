@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { siteAddress } from '../../../../../../domain/devices.js';
+import Icon from '../../../../components/atoms/Icon';
+import Text from '../../../../components/atoms/Text';
+import Touchable from '../../../../components/atoms/Touchable';
+import Fact from '../../../../components/molecules/Fact';
+import { DEVICE_ICONS } from '../../../../data/icons';
+import layoutStyles from '../../../../styles/layoutStyles';
+import theme from '../../../../themes/theme';
+import { useOrderContext } from '../orderContext';
+import JobDetails from './JobDetails';
+
+/** What a technician needs at the door. A tap unfolds everything else about the job. */
+const JobCard = () => {
+  const { t } = useTranslation();
+  const { order } = useOrderContext();
+  const [isUnfolded, setUnfolded] = useState(false);
+  const { device } = order;
+  return (
+    <>
+      <Touchable
+        aria-expanded={isUnfolded}
+        accessibilityHint={t('work.job.details')}
+        onPress={() => setUnfolded(!isUnfolded)}
+        style={styles.card}
+      >
+        {isUnfolded ? (
+          <Text bold color="primary" style={layoutStyles.fill}>
+            {t('work.job.hideDetails')}
+          </Text>
+        ) : (
+          <View style={styles.facts}>
+            <Text bold numberOfLines={3}>
+              {order.description}
+            </Text>
+            <Fact icon="map-marker" text={siteAddress(order)} />
+            {Boolean(device.access_note) && <Fact icon="key" text={device.access_note} lines={3} />}
+            <Fact
+              icon={DEVICE_ICONS[device.type]}
+              text={`${device.make} ${device.model} · ${t(`common.warranty.${order.warranty_status}`)}`}
+            />
+          </View>
+        )}
+        <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} />
+      </Touchable>
+      {isUnfolded && <JobDetails />}
+    </>
+  );
+};
+
+const { colors, space } = theme;
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.lg,
+    padding: space.md,
+    borderRadius: theme.radius.md,
+    backgroundColor: colors.surface,
+    boxShadow: theme.shadow,
+  },
+  facts: { flex: 1, gap: space.xs },
+});
+
+export default JobCard;
