@@ -29,4 +29,11 @@ export const ROUTES = {
   StockItem: 'StockItem',
   StockItemEditor: 'StockItemEditor',
   TimeEntryEditor: 'TimeEntryEditor',
+  Payroll: 'Payroll',
+  User: 'User',
+  UserEditor: 'UserEditor',
+  CompanyEditor: 'CompanyEditor',
+  PriceList: 'PriceList',
+  ServiceEditor: 'ServiceEditor',
+  Import: 'Import',
 };

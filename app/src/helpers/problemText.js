@@ -3,7 +3,10 @@ import { t } from 'i18next';
 // Problems that arise on the device have their words in `common`, and the server's in `problems`.
 // A newer server may send a code that this app has no words for, but it sends English with it.
 const translate = (group, { code, params, message }) =>
-  t([`${group}.${code}`, `common.problems.${code}`], { replace: params, defaultValue: message });
+  t([`${group}.${code}`, `problems.${code}`, `common.problems.${code}`], {
+    replace: params,
+    defaultValue: message,
+  });
 
 /** One entry of an error's `fields`, in the user's language. */
 export const fieldProblemText = (problem) => translate('fieldProblems', problem);

@@ -8,7 +8,10 @@ import { addTimeEntry } from '../store/outbox/queueTime';
 import useQuery from './useQuery';
 import useSession from './useSession';
 
-/** One person's week around a date, queued entries included. `add` throws what it refuses. */
+/**
+ * One person's week around a date, queued entries included. Unless it `isWhole`, it holds only those.
+ * `add` throws what it refuses.
+ */
 const useTimeEntries = ({ date, userId }) => {
   const dispatch = useDispatch();
   const { user } = useSession();
@@ -27,6 +30,7 @@ const useTimeEntries = ({ date, userId }) => {
     minutes: entries
       .filter((entry) => entry.syncState !== 'refused')
       .reduce((total, entry) => total + entry.minutes, 0),
+    isWhole: Boolean(data),
     loading,
     error: entries.length ? null : error,
     refresh,

@@ -9,6 +9,7 @@ import SavedDocumentsScreen from '../screens/App/Documents/SavedDocumentsScreen'
 import SignatureScreen from '../screens/App/Signature/SignatureScreen';
 import NeedsAttentionScreen from '../screens/App/Sync/NeedsAttentionScreen';
 import OrderTabs, { ORDER_PATH } from './OrderTabs';
+import { OFFICE_SCREENS } from './officeScreens';
 
 /**
  * Every screen behind the sign-in, as `{ name, component, path, roles? }`. A screen of the main menu
@@ -30,4 +31,5 @@ export const SCREENS = [
   },
   { name: ROUTES.Document, component: DocumentScreen, path: 'documents/:kind/:id' },
   { name: ROUTES.SavedDocuments, component: SavedDocumentsScreen, path: 'saved-documents' },
+  ...OFFICE_SCREENS,
 ];

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { newServiceSchema } from '../../../../../domain/schemas/catalog.js';
+import FormText from '../../../components/molecules/form/FormText';
+import Section from '../../../components/molecules/Section';
+import ActivationButton from '../../../components/organisms/ActivationButton';
+import RecordEditor from '../../../components/organisms/RecordEditor';
+import { useFormat } from '../../../context/formatContext';
+import { showToast } from '../../../helpers/toasts';
+import { usePricedService } from '../../../hooks/useSettings';
+
+const BLANK = { name: '', price: '' };
+
+const ServiceEditorScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { currency } = useFormat();
+  const record = usePricedService(route.params?.id);
+
+  const save = async (fields) => {
+    await record.save(fields);
+    showToast(t('common.saved'));
+    navigation.goBack();
+  };
+
+  return (
+    <RecordEditor
+      title={t(record.isNew ? 'settings.priceList.new' : 'settings.priceList.edit')}
+      record={record}
+      schema={newServiceSchema}
+      blank={BLANK}
+      onSubmit={save}
+    >
+      <Section icon="tag-outline" title={t('settings.priceList.service')}>
+        <FormText name="name" label={t('warehouse.name')} />
+        <FormText
+          name="price"
+          label={t('warehouse.price')}
+          hint={t('settings.priceList.priceHint')}
+          suffix={currency}
+        />
+      </Section>
+      {record.data && (
+        <ActivationButton
+          name={record.data.name}
+          active={record.data.active}
+          consequence={t('settings.priceList.deactivation')}
+          onSave={record.save}
+        />
+      )}
+    </RecordEditor>
+  );
+};
+
+export default ServiceEditorScreen;

@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { newStockItemSchema } from '../../../../../domain/schemas/catalog.js';
+import Text from '../../../components/atoms/Text';
+import FieldRow from '../../../components/molecules/FieldRow';
+import FormText from '../../../components/molecules/form/FormText';
+import Section from '../../../components/molecules/Section';
+import ValueRow from '../../../components/molecules/ValueRow';
+import ActivationButton from '../../../components/organisms/ActivationButton';
+import RecordEditor from '../../../components/organisms/RecordEditor';
+import { useFormat } from '../../../context/formatContext';
+import { blameField } from '../../../helpers/refusedField';
+import { showToast } from '../../../helpers/toasts';
+import { useStockItemRecord } from '../../../hooks/useWarehouse';
+import MovementButtons from './MovementButtons';
+
+const Stock = ({ item }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <>
+      <ValueRow
+        bold
+        label={t('warehouse.inStock')}
+        value={`${format.number(item.qty)} ${item.unit}`}
+      />
+      <Text variant="small" color="muted">
+        {t('warehouse.changesByMovement')}
+      </Text>
+      <MovementButtons item={item} receiptKind="outlined" />
+    </>
+  );
+};
+
+const StockItemEditorScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { currency } = useFormat();
+  const record = useStockItemRecord(route.params?.id);
+  const item = record.data;
+  const blank = {
+    name: '',
+    sku: '',
+    unit: t('warehouse.usualUnit'),
+    price: '',
+    min_qty: '0',
+    ...(record.isNew && { qty: '' }),
+  };
+
+  const save = async (fields) => {
+    await record.save(fields).catch(blameField('sku_in_use', 'sku'));
+    showToast(t('common.saved'));
+    navigation.goBack();
+  };
+
+  return (
+    <RecordEditor
+      title={t(record.isNew ? 'warehouse.new' : 'warehouse.edit')}
+      record={record}
+      schema={newStockItemSchema}
+      blank={blank}
+      onSubmit={save}
+    >
+      <Section icon="package-variant-closed" title={t('warehouse.item')}>
+        <FormText name="name" label={t('warehouse.name')} />
+        <FieldRow minWidth={120}>
+          <FormText
+            name="sku"
+            label={t('warehouse.sku')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <FormText
+            name="unit"
+            label={t('warehouse.unit')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </FieldRow>
+        <FormText
+          name="price"
+          label={t('warehouse.price')}
+          hint={t('settings.priceList.priceHint')}
+          suffix={currency}
+        />
+      </Section>
+      <Section icon="warehouse" title={t('warehouse.stock')}>
+        <FormText name="min_qty" label={t('warehouse.minimum')} hint={t('warehouse.lowRule')} />
+        {item ? (
+          <Stock item={item} />
+        ) : (
+          <FormText name="qty" label={t('warehouse.opening')} hint={t('warehouse.openingHint')} />
+        )}
+      </Section>
+      {item && (
+        <ActivationButton
+          name={item.name}
+          active={item.active}
+          consequence={t('warehouse.deactivation')}
+          onSave={record.save}
+        />
+      )}
+    </RecordEditor>
+  );
+};
+
+export default StockItemEditorScreen;
