@@ -17,6 +17,7 @@ import { ROUTES } from '../../../data/routes';
 import { deviceName } from '../../../helpers/deviceName';
 import { useDevice } from '../../../hooks/useCustomers';
 import useSession from '../../../hooks/useSession';
+import { recordParams } from '../Work/recordParams';
 import ServiceHistory from './ServiceHistory';
 
 const WARRANTY_LOOKS = {
@@ -42,10 +43,7 @@ const DeviceFacts = ({ device }) => {
         <ValueRow key={name} label={t(`common.device.${name}`)} value={value} />
       ))}
       <ValueRow label={t('customers.device.status')}>
-        <Chip
-          label={t(`common.warranty.${warranty}`)}
-          {...WARRANTY_LOOKS[warranty]}
-        />
+        <Chip label={t(`common.warranty.${warranty}`)} {...WARRANTY_LOOKS[warranty]} />
       </ValueRow>
     </Section>
   );
@@ -82,8 +80,7 @@ const DeviceScreen = ({ navigation: { navigate }, route: { params } }) => {
   };
   const newOrder = () => navigate(ROUTES.OrderEditor, { deviceId: id });
   const openOrder = (order) => navigate(ROUTES.Order, { id: order.id });
-  const openPdf = (order) =>
-    navigate(ROUTES.Document, { kind: 'order', id: order.id, name: order.number });
+  const openPdf = (order) => navigate(ROUTES.Document, recordParams(order));
 
   return (
     <Screen

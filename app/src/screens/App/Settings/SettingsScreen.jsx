@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { isManager } from '../../../../../domain/roles.js';
 import Text from '../../../components/atoms/Text';
 import ChoiceChips from '../../../components/molecules/ChoiceChips';
@@ -48,7 +49,7 @@ const CompanySection = ({ company, navigate }) => {
   );
 };
 
-const AccountSection = ({ user }) => {
+const AccountSection = ({ user, navigate }) => {
   const { t } = useTranslation();
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
@@ -59,6 +60,13 @@ const AccountSection = ({ user }) => {
         title={user.name}
         subtitle={`${t(`common.role.${user.role}`)} · ${user.email}`}
       />
+      {Platform.OS !== 'web' && (
+        <ListRow
+          icon="folder-outline"
+          title={t('work.files.savedDocuments')}
+          onPress={() => navigate(ROUTES.SavedDocuments)}
+        />
+      )}
       <ListRow
         icon="lock-outline"
         title={t('settings.password.title')}
@@ -90,7 +98,7 @@ const SettingsScreen = ({ navigation }) => {
           onChange={choose}
         />
       </Section>
-      <AccountSection user={user} />
+      <AccountSection user={user} navigate={navigation.navigate} />
       <Text variant="caption" color="muted" center selectable>
         {`${t('common.appName')} ${Constants.expoConfig?.version ?? ''} · ${server}`}
       </Text>
