@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** What the navigation gives every screen's frame: the `banner` under the toolbar, and `hasMenuButton`. */
-export const FrameContext = createContext({ banner: null, hasMenuButton: false });
+/** What the navigation gives every screen's frame: the `banner` under the toolbar, and `isDesk` where the menu stays open. */
+export const FrameContext = createContext({ banner: null, isDesk: false });

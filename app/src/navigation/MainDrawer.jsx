@@ -15,7 +15,7 @@ const Drawer = createDrawerNavigator();
 const MainDrawer = () => {
   const { t } = useTranslation();
   const staysOpen = useWindowDimensions().width >= theme.widths.openDrawerFrom;
-  const frame = useMemo(() => ({ banner: <SyncBanner />, hasMenuButton: !staysOpen }), [staysOpen]);
+  const frame = useMemo(() => ({ banner: <SyncBanner />, isDesk: staysOpen }), [staysOpen]);
   return (
     <FrameContext value={frame}>
       <Drawer.Navigator

@@ -1,5 +1,5 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PAPER_DEFAULTS } from 'react-native-paper';
 import theme from './theme';
 
 const { colors, fonts, radius } = theme;
@@ -9,11 +9,11 @@ const regular = { fontFamily: fonts.regular, fontWeight: 'normal' };
 const bold = { fontFamily: fonts.bold, fontWeight: 'normal' };
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PAPER_DEFAULTS,
   roundness: radius.md,
   fonts: configureFonts({ config: { ...regular, letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PAPER_DEFAULTS.colors,
     primary: colors.primary,
     error: colors.danger,
     background: colors.surface,

@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import theme from '../../themes/theme';
+import Button from './Button';
 import IconButton from './IconButton';
 import Text from './Text';
 
 // The bar would otherwise take half of a small screen at the largest text sizes.
 const MAX_TEXT_SCALE = 1.4;
 
-/** `leading` and each of `actions` is `{ icon, label, onPress }`. */
-const Toolbar = ({ title, subtitle, leading, actions = [] }) => (
+/** `leading`, `mainAction` and each of `actions` is `{ icon, label, onPress }`. */
+const Toolbar = ({ title, subtitle, leading, actions = [], mainAction, showsLabels }) => (
   <SafeAreaView edges={['top', 'left', 'right']} style={styles.ground}>
     <View style={styles.bar}>
       {leading && <IconButton color="onDark" {...leading} />}
@@ -33,9 +34,16 @@ const Toolbar = ({ title, subtitle, leading, actions = [] }) => (
           </Text>
         )}
       </View>
-      {actions.filter(Boolean).map((action) => (
-        <IconButton key={action.label} color="onDark" {...action} />
-      ))}
+      {actions
+        .filter(Boolean)
+        .map((action) =>
+          showsLabels ? (
+            <Button key={action.label} kind="text" color="onDark" {...action} />
+          ) : (
+            <IconButton key={action.label} color="onDark" {...action} />
+          ),
+        )}
+      {mainAction && <Button kind="outlined" style={styles.mainAction} {...mainAction} />}
     </View>
   </SafeAreaView>
 );
@@ -49,6 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: theme.space.xs,
   },
   titles: { flex: 1, paddingHorizontal: theme.space.xs },
+  mainAction: { marginLeft: theme.space.sm, marginRight: theme.space.md },
   first: { paddingLeft: theme.space.lg },
 });
 

@@ -2,10 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import layoutStyles from '../../styles/layoutStyles';
 import theme from '../../themes/theme';
 
-/** The buttons that stay in sight at the foot of a screen or a sheet. */
-const Footer = ({ children }) => (
+/** The buttons that stay in sight at the foot of a screen or a sheet. On a desk they keep to the right. */
+const Footer = ({ onDesk, children }) => (
   <View style={styles.ground}>
-    <View style={[layoutStyles.column, styles.content]}>{children}</View>
+    <View style={[layoutStyles.column, onDesk && layoutStyles.desk]}>
+      <View style={[styles.content, onDesk && styles.atEnd]}>{children}</View>
+    </View>
   </View>
 );
 
@@ -13,6 +15,7 @@ const { colors, space } = theme;
 
 const styles = StyleSheet.create({
   ground: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
+  atEnd: { alignSelf: 'flex-end', width: theme.widths.dialog },
   content: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });
 

@@ -28,7 +28,7 @@ const PickerButton = ({
     <Field label={label} error={error} hint={hint} style={style}>
       <View style={layoutStyles.row}>
         <Touchable
-          label={`${label}: ${shown}`}
+          label={[`${label}: ${shown}`, detail].filter(Boolean).join(' ')}
           onPress={onPress}
           style={[fieldStyles.box, styles.button, Boolean(error) && fieldStyles.invalid]}
         >

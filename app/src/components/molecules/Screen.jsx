@@ -7,6 +7,7 @@ import { FrameContext } from '../../context/frameContext';
 import { menuEntry } from '../../data/menu';
 import layoutStyles from '../../styles/layoutStyles';
 import theme from '../../themes/theme';
+import Button from '../atoms/Button';
 import Toolbar from '../atoms/Toolbar';
 import Footer from './Footer';
 import ScrollBody from './ScrollBody';
@@ -14,10 +15,10 @@ import ScrollBody from './ScrollBody';
 const useLeadingButton = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasMenuButton } = useContext(FrameContext);
+  const { isDesk } = useContext(FrameContext);
   const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
   if (menuEntry(useRoute().name)) {
-    return hasMenuButton && { icon: 'menu', label: t('common.menu'), onPress: openMenu };
+    return !isDesk && { icon: 'menu', label: t('common.menu'), onPress: openMenu };
   }
   const goBack = () => navigation.goBack();
   return navigation.canGoBack() && { icon: 'arrow-left', label: t('common.back'), onPress: goBack };
@@ -25,6 +26,7 @@ const useLeadingButton = () => {
 
 /**
  * The frame of every screen: toolbar, banner, body and a `footer` that stays above the keyboard.
+ * `mainAction` is a button at the foot of a phone's screen, and in the toolbar on a desk.
  * A body that scrolls by itself sets `scroll={false}`; one that ends in a tab bar, which keeps clear
  * of the home bar by itself, also sets `hasTabBar`.
  */
@@ -33,6 +35,7 @@ const Screen = ({
   subtitle,
   leading,
   actions,
+  mainAction,
   footer,
   scroll = true,
   hasTabBar,
@@ -41,7 +44,8 @@ const Screen = ({
   children,
 }) => {
   const navigation = useNavigation();
-  const { banner } = useContext(FrameContext);
+  const { banner, isDesk } = useContext(FrameContext);
+  const foot = footer ?? (mainAction && !isDesk && <Button {...mainAction} />);
   const defaultLeading = useLeadingButton();
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -53,11 +57,13 @@ const Screen = ({
         subtitle={subtitle}
         leading={leading ?? defaultLeading}
         actions={actions}
+        mainAction={isDesk && mainAction}
+        showsLabels={isDesk}
       />
       {banner}
       <SafeAreaView
         role="main"
-        edges={footer || hasTabBar ? ['left', 'right'] : ['left', 'right', 'bottom']}
+        edges={foot || hasTabBar ? ['left', 'right'] : ['left', 'right', 'bottom']}
         style={layoutStyles.fill}
       >
         {scroll ? (
@@ -68,9 +74,9 @@ const Screen = ({
           children
         )}
       </SafeAreaView>
-      {Boolean(footer) && (
+      {Boolean(foot) && (
         <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.footerGround}>
-          <Footer>{footer}</Footer>
+          <Footer onDesk={wide && isDesk}>{foot}</Footer>
         </SafeAreaView>
       )}
     </KeyboardAvoidingView>

@@ -11,7 +11,7 @@ const Tile = ({ icon, value, label, color = 'primary', onPress, style }) => {
   const Frame = onPress ? Touchable : View;
   return (
     <Frame
-      {...(onPress && { label: `${label}: ${value}`, onDark: true, onPress })}
+      {...(onPress && { label: `${value} ${label}`, onDark: true, onPress })}
       style={[styles.tile, { backgroundColor: theme.colors[color] ?? color }, style]}
     >
       <Icon name={icon} size={28} color="onDark" />

@@ -10,7 +10,7 @@ import { useFormat } from '../../../context/formatContext';
 import { ROUTES } from '../../../data/routes';
 import useDashboard from '../../../hooks/useDashboard';
 import useToday from '../../../hooks/useToday';
-import NewOrderButton from '../Orders/NewOrderButton';
+import newOrderAction from '../Orders/newOrderAction';
 import FigureTiles from './FigureTiles';
 import FirstSteps from './FirstSteps';
 import OrderPreview from './OrderPreview';
@@ -29,7 +29,7 @@ const DashboardScreen = ({ navigation }) => {
       title={t('common.screens.Dashboard')}
       subtitle={format.day(today)}
       onRefresh={figures.refresh}
-      footer={<NewOrderButton />}
+      mainAction={newOrderAction(navigation, t)}
     >
       <Loaded query={figures}>
         {(data) => (

@@ -19,7 +19,7 @@ import FilterBar from './List/FilterBar';
 import OrderTableHead from './List/OrderTableHead';
 import OrderTableRow from './List/OrderTableRow';
 import SelectionBar from './List/SelectionBar';
-import NewOrderButton from './NewOrderButton';
+import newOrderAction from './newOrderAction';
 
 /** The route's params are the filters, so a filtered list has an address of its own. */
 const OrdersScreen = ({ navigation, route }) => {
@@ -85,7 +85,7 @@ const OrdersScreen = ({ navigation, route }) => {
             onPress: () => setChosen([]),
           },
         ],
-        footer: mayAssign && <NewOrderButton />,
+        mainAction: mayAssign && newOrderAction(navigation, t),
       };
 
   return (
