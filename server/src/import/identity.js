@@ -1,4 +1,5 @@
 import { v5 as uuidFromName } from 'uuid';
+import { searchText } from '../../../domain/search.js';
 import { skuKey } from '../catalog/stockItems.js';
 
 /** Letter case, spacing and punctuation do not make another record. `Flat 1-2` is not `Flat 12`. */
@@ -12,7 +13,7 @@ const keyOf = (...values) => values.map(words).join('|');
 
 // Two records with one key are the same thing, whether they stand in a file or in the database.
 
-export const customerKey = ({ name, address }) => keyOf(name, address);
+export const customerKey = ({ name, address }) => keyOf(searchText([name]), address);
 
 /** Within one customer. A serial without a digit is a note such as "unknown". */
 export const deviceKey = ({ type, make, model, serial, site_address: site }) =>

@@ -4,24 +4,37 @@ import { reindexCustomer } from '../customers/reindex.js';
 import { insertMany } from '../database/writes.js';
 import { customerKey, deviceKey, serviceKey, stockKey } from './identity.js';
 
+const idsOf = (entries) => entries.map(({ id }) => id);
+
 /** Gives a function that finds the id of the stored record which an entry stands for. */
-const matcher = async (context, table, columns, keyOf) => {
-  const stored = await companyRows(context, table)
-    .select(['id', ...columns])
-    .execute();
-  const ids = new Set(stored.map(({ id }) => id));
+const matcher = (stored, keyOf) => {
+  const ids = new Set(idsOf(stored));
   const idsByKey = new Map(stored.map((record) => [keyOf(record), record.id]));
   return ({ id, key }) => (ids.has(id) ? id : idsByKey.get(key));
 };
 
+const storedWith = (context, table, column, values) =>
+  companyRows(context, table).selectAll().where(column, 'in', values).execute();
+
+/** The stored records that may be among the entries: by id, or by an indexed part of their key. */
+const candidates = async (context, table, column, entries) => [
+  ...(await storedWith(context, table, 'id', idsOf(entries))),
+  ...(await storedWith(
+    context,
+    table,
+    column,
+    entries.map(({ value }) => value[column]),
+  )),
+];
+
 const valuesOf = (entries) => entries.map(({ value }) => value);
 
 const customers = async (context, entries) => {
-  const findCustomer = await matcher(context, 'customers', ['name', 'address'], customerKey);
-  const findDevice = await matcher(
-    context,
-    'devices',
-    ['customer_id', 'type', 'make', 'model', 'serial', 'site_address'],
+  const stored = await candidates(context, 'customers', 'sort_name', entries);
+  const findCustomer = matcher(stored, customerKey);
+  const storedIds = entries.map(findCustomer).filter(Boolean);
+  const findDevice = matcher(
+    storedIds.length > 0 ? await storedWith(context, 'devices', 'customer_id', storedIds) : [],
     (device) => device.customer_id + deviceKey(device),
   );
   const newCustomers = [];
@@ -52,7 +65,7 @@ const customers = async (context, entries) => {
 };
 
 const stock = async (context, entries) => {
-  const find = await matcher(context, 'stock_items', ['sku'], stockKey);
+  const find = matcher(await candidates(context, 'stock_items', 'sku_key', entries), stockKey);
   const items = valuesOf(entries.filter((entry) => !find(entry)));
   return {
     counts: { created: items.length },
@@ -64,10 +77,13 @@ const stock = async (context, entries) => {
 };
 
 const services = async (context, entries) => {
-  const find = await matcher(context, 'services', ['name'], serviceKey);
+  const find = matcher(await candidates(context, 'services', 'sort_name', entries), serviceKey);
   const added = valuesOf(entries.filter((entry) => !find(entry)));
   return { counts: { created: added.length }, write: (tx) => insertMany(tx, 'services', added) };
 };
 
-/** For each kind: the `counts` of what the entries would add, and the `write` that adds it. */
+export const noCounts = (kind) =>
+  kind === 'customers' ? { created: 0, customers_created: 0, devices_created: 0 } : { created: 0 };
+
+/** For each kind: the `counts` of what a batch of entries would add, and the `write` that adds it. */
 export const PLANS = { customers, stock, services };

@@ -3,7 +3,6 @@ import { COLUMNS } from './columns.js';
 import { decode } from './decode.js';
 import { entryCollector } from './entries.js';
 import { FileProblem } from './fileProblem.js';
-import { AS_ROW } from './rows.js';
 import { readTable } from './table.js';
 
 const SAMPLE_ROWS = 10;
@@ -62,7 +61,7 @@ const read = ({ kind, bytes, companyId, currency, settings }, onProgress) => {
     error_count: errorCount,
     errors,
   };
-  return { entries: entries.map(AS_ROW[kind]), summary };
+  return { entries, summary };
 };
 
 /** Reads and checks a file, without the database. Gives its `entries`, and a `summary` for people. */

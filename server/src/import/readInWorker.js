@@ -8,15 +8,15 @@ const tooLarge = () => new Problem('too_large', { limit: `${LIMITS.importRows} r
 
 const runWorker = (job, onProgress) =>
   new Promise((resolve, reject) => {
-    const entries = [];
+    const batches = [];
     new Worker(new URL('./worker.js', import.meta.url), {
       workerData: job,
       resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
     })
-      .on('message', ({ progress, entries: batch, summary }) => {
+      .on('message', ({ progress, batch, summary }) => {
         if (progress) onProgress?.(...progress);
-        if (batch) entries.push(...batch);
-        if (summary) resolve({ entries, summary });
+        if (batch) batches.push(batch);
+        if (summary) resolve({ batches, summary });
       })
       .on('error', (error) =>
         reject(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge() : error),
@@ -27,7 +27,8 @@ let queue = Promise.resolve();
 
 /**
  * `readFile` on a thread of its own, one file at a time: a large file takes seconds, during which
- * the server goes on serving, and its memory is given back afterwards.
+ * the server goes on serving, and its memory is given back afterwards. The entries come as
+ * `batches` of bytes for `v8.deserialize`, which keeps them off this thread's heap.
  */
 export const readInWorker = (job, onProgress) => {
   const turn = queue.then(() => runWorker(job, onProgress));
