@@ -1,14 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import './i18n';
+import GestureRoot from './src/components/atoms/GestureRoot';
 import ErrorBoundary from './src/components/molecules/ErrorBoundary';
 import ToastHost from './src/components/molecules/ToastHost';
 import AppNavigation from './src/navigation/AppNavigation';
 import StoreProvider from './src/store/StoreProvider';
+import layoutStyles from './src/styles/layoutStyles';
 
 const App = () => (
-  <GestureHandlerRootView>
+  <GestureRoot style={layoutStyles.fill}>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="light" />
       <ErrorBoundary>
@@ -18,7 +19,7 @@ const App = () => (
       </ErrorBoundary>
       <ToastHost />
     </SafeAreaProvider>
-  </GestureHandlerRootView>
+  </GestureRoot>
 );
 
 export default App;

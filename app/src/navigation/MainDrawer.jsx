@@ -8,6 +8,7 @@ import SyncBanner from '../screens/App/Sync/SyncBanner';
 import theme from '../themes/theme';
 import MainMenu from './MainMenu';
 import PageStack from './PageStack';
+import useSignaturePreload from './useSignaturePreload';
 
 const Drawer = createDrawerNavigator();
 
@@ -16,6 +17,7 @@ const MainDrawer = () => {
   const { t } = useTranslation();
   const staysOpen = useWindowDimensions().width >= theme.widths.openDrawerFrom;
   const frame = useMemo(() => ({ banner: <SyncBanner />, isDesk: staysOpen }), [staysOpen]);
+  useSignaturePreload();
   return (
     <FrameContext value={frame}>
       <Drawer.Navigator
