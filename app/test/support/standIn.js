@@ -7,7 +7,7 @@ import { foundFirm } from '../../../server/test/support/firm.js';
  * Gives a test file the real server, on an in-memory database, as a child process. `newFirm()`
  * founds a company on it, and `fault({ method, path, fault, times })` makes requests fail.
  */
-export const withStandIn = () => {
+export const withStandIn = (env) => {
   let child;
   const standIn = {
     url: undefined,
@@ -16,7 +16,10 @@ export const withStandIn = () => {
   };
 
   beforeAll(async () => {
-    child = fork(require.resolve('../../../server/test/support/standIn.js'), { execArgv: [] });
+    child = fork(require.resolve('../../../server/test/support/standIn.js'), {
+      execArgv: [],
+      env: { ...process.env, ...env },
+    });
     [{ url: standIn.url }] = await once(child, 'message');
   });
   afterEach(() => clientFor(standIn.url).post('/test/faults/clear'));

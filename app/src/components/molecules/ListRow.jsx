@@ -6,10 +6,20 @@ import Text from '../atoms/Text';
 import Touchable from '../atoms/Touchable';
 
 /** `right` stands at the end of the row, and `children` under the subtitle. */
-const ListRow = ({ title, subtitle, icon, right, selected, onPress, children, ...props }) => {
+const ListRow = ({
+  title,
+  subtitle,
+  icon,
+  right,
+  selected,
+  onPress,
+  style,
+  children,
+  ...props
+}) => {
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame onPress={onPress} style={[styles.row, selected && styles.selected]} {...props}>
+    <Frame onPress={onPress} style={[styles.row, selected && styles.selected, style]} {...props}>
       {icon && <Icon name={icon} color="secondary" />}
       <View style={layoutStyles.fill}>
         <Text bold>{title}</Text>

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import layoutStyles from '../../styles/layoutStyles';
 import theme from '../../themes/theme';
-import Button from '../atoms/Button';
 import ChoiceChips from '../molecules/ChoiceChips';
 import Screen from '../molecules/Screen';
 import SearchBox from '../molecules/SearchBox';
@@ -16,7 +15,7 @@ const DirectoryScreen = ({ title, search, views, list, renderItem, empty, create
   const { t } = useTranslation();
   const noMatch = { icon: 'magnify', title: t('common.noMatch'), text: t('common.noMatchHint') };
   return (
-    <Screen title={title} scroll={false} footer={create && <Button icon="plus" {...create} />}>
+    <Screen title={title} scroll={false} mainAction={create && { icon: 'plus', ...create }}>
       <View style={[layoutStyles.column, styles.tools]}>
         <SearchBox label={search.label} onSearch={search.onSearch} debounced={search.debounced} />
         {views && <ChoiceChips hideLabel label={t('common.show')} {...views} />}

@@ -27,10 +27,7 @@ const Row = ({ columns, row: { title, detail, texts, onPress } }) => {
   const Frame = onPress ? Touchable : View;
   const spoken = columns.map(({ label }, index) => `${label} ${texts[index]}`).join(', ');
   return (
-    <Frame
-      {...(onPress ? { label: `${title}: ${spoken}`, onPress } : { accessible: true })}
-      style={styles.row}
-    >
+    <Frame accessible accessibilityHint={spoken} onPress={onPress} style={styles.row}>
       <View style={styles.name}>
         <Text bold color={onPress ? 'primary' : 'text'}>
           {title}

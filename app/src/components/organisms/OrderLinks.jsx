@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../context/formatContext';
 import layoutStyles from '../../styles/layoutStyles';
@@ -9,7 +8,6 @@ import StatusChip from '../molecules/StatusChip';
 
 /** Open orders as the rows of a flush Section. `detailOf` gives what tells them apart. */
 const OrderLinks = ({ orders, detailOf, onOpen }) => {
-  const { t } = useTranslation();
   const format = useFormat();
   return orders.map((order) => (
     <ListRow
@@ -20,7 +18,7 @@ const OrderLinks = ({ orders, detailOf, onOpen }) => {
     >
       <View style={layoutStyles.wrap}>
         <StatusChip status={order.status} />
-        <Text variant="small">{t('common.due', { date: format.date(order.due_date) })}</Text>
+        <Text variant="small">{format.nearDate(order.due_date)}</Text>
         <OrderFlags order={order} />
       </View>
     </ListRow>

@@ -84,7 +84,7 @@ const CustomerScreen = ({ navigation: { navigate }, route: { params } }) => {
       title={t('customers.customer')}
       actions={[mayEdit && record.data && edit]}
       onRefresh={record.refresh}
-      footer={mayAddTo && <Button icon="plus" label={t('customers.newOrder')} onPress={newOrder} />}
+      mainAction={mayAddTo && { icon: 'plus', label: t('customers.newOrder'), onPress: newOrder }}
     >
       <Loaded query={record}>
         {(customer) => (

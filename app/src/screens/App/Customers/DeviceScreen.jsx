@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { siteAddress, warrantyStatus } from '../../../../../domain/devices.js';
 import { isManager } from '../../../../../domain/roles.js';
-import Button from '../../../components/atoms/Button';
 import Chip from '../../../components/atoms/Chip';
 import ListRow from '../../../components/molecules/ListRow';
 import Loaded from '../../../components/molecules/Loaded';
@@ -87,8 +86,8 @@ const DeviceScreen = ({ navigation: { navigate }, route: { params } }) => {
       title={t('customers.device.title')}
       actions={[mayEdit && record.data && edit]}
       onRefresh={record.refresh}
-      footer={
-        takesOrders && <Button icon="plus" label={t('customers.newOrder')} onPress={newOrder} />
+      mainAction={
+        takesOrders && { icon: 'plus', label: t('customers.newOrder'), onPress: newOrder }
       }
     >
       <Loaded query={record}>

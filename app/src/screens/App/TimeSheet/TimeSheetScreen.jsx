@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addDays, isCalendarDate } from '../../../../../domain/calendar.js';
 import { isManager } from '../../../../../domain/roles.js';
-import Button from '../../../components/atoms/Button';
 import ConfirmDialog from '../../../components/molecules/ConfirmDialog';
 import LoadState from '../../../components/molecules/LoadState';
 import Notice from '../../../components/molecules/Notice';
@@ -70,13 +69,11 @@ const TimeSheetScreen = ({ navigation, route: { params = {} } }) => {
       title={t('common.screens.TimeSheet')}
       actions={[!isThisWeek && toThisWeek]}
       onRefresh={sheet.refresh}
-      footer={
-        <Button
-          icon="plus"
-          label={t('timeSheet.add')}
-          onPress={() => add(isThisWeek ? today : week.from)}
-        />
-      }
+      mainAction={{
+        icon: 'plus',
+        label: t('timeSheet.add'),
+        onPress: () => add(isThisWeek ? today : week.from),
+      }}
     >
       {isManager(user) && (
         <PersonSelect value={userId} onChange={(id) => navigation.setParams({ userId: id })} />

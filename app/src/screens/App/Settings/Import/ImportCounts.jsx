@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import ValueRow from '../../../../components/molecules/ValueRow';
 import { useFormat } from '../../../../context/formatContext';
 
-const COUNTS = ['rows', 'created', 'devices_created', 'unchanged'];
+const COUNTS = ['rows', 'created', 'customers_created', 'devices_created', 'unchanged'];
 
 const ImportCounts = ({ counts }) => {
   const { t } = useTranslation();

@@ -78,6 +78,8 @@ const SampleRow = ({ record: { row, name, ...fields } }) => {
 const ImportPreview = ({ fileName, preview, readAs, onReadAs }) => {
   const { t } = useTranslation();
   const { errors, sample, ignored_columns: ignored } = preview;
+  // A value that could mean two things must not be shown as one of them.
+  const isSettled = !errors.some(({ code }) => code.startsWith('ambiguous_'));
   return (
     <>
       <Section icon="file-delimited-outline" title={fileName}>
@@ -92,7 +94,7 @@ const ImportPreview = ({ fileName, preview, readAs, onReadAs }) => {
         )}
       </Section>
       {errors.length > 0 && <Errors errors={errors} total={preview.error_count} />}
-      {sample.length > 0 && (
+      {isSettled && sample.length > 0 && (
         <Section flush icon="table-eye" title={t('settings.import.sample')}>
           {sample.map((record) => (
             <SampleRow key={record.row} record={record} />
