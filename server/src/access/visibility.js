@@ -5,17 +5,27 @@ import { Problem } from '../problem.js';
 
 // The one place that decides which rows a user can see. Every read starts from `visible`.
 
-const assignedOrders = (db, user) => db.selectFrom('orders').where('assignee_id', '=', user.id);
+/** The rows of a table that one of the user's orders names in its `column`. */
+const onAssignedOrder =
+  (table, column) =>
+  (query, { db, user }) =>
+    query.where(({ exists }) =>
+      exists(
+        db
+          .selectFrom('orders')
+          .select('assignee_id')
+          .whereRef(`orders.${column}`, '=', `${table}.id`)
+          .where('assignee_id', '=', user.id),
+      ),
+    );
 
 const everyRow = (query) => query;
 
 /** How each table is narrowed for technicians and providers. They see nothing of any other. */
 const FIELD_WORKER_VIEWS = {
   orders: (query, { user }) => query.where('orders.assignee_id', '=', user.id),
-  customers: (query, { db, user }) =>
-    query.where('customers.id', 'in', assignedOrders(db, user).select('customer_id')),
-  devices: (query, { db, user }) =>
-    query.where('devices.id', 'in', assignedOrders(db, user).select('device_id')),
+  customers: onAssignedOrder('customers', 'customer_id'),
+  devices: onAssignedOrder('devices', 'device_id'),
   users: (query, { user }) => query.where('users.id', '=', user.id),
   time_entries: (query, { user }) => query.where('time_entries.user_id', '=', user.id),
   services: everyRow,

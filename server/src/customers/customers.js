@@ -1,5 +1,6 @@
 import { findVisible, visible } from '../access/visibility.js';
 import { directoryPage } from '../database/lists.js';
+import { searchCandidates } from '../database/searchIndex.js';
 import { insert, update } from '../database/writes.js';
 import { presentCustomer, presentDevice } from './present.js';
 import { customerSearchColumns, reindexCustomerAndOrders } from './reindex.js';
@@ -19,12 +20,11 @@ const withDevices = async (context, customers) => {
 };
 
 export const listCustomers = async (context, query) => {
-  const page = await directoryPage(
-    visible(context, 'customers'),
-    'customers',
-    query,
-    presentCustomer,
-  );
+  const candidates = await searchCandidates(context, 'customers', query.q);
+  const all = visible(context, 'customers');
+  // With many candidates, reading in the order of names soon fills the page.
+  const rows = candidates?.isComplete ? all.where(candidates.condition) : all;
+  const page = await directoryPage(rows, 'customers', query, presentCustomer);
   return { ...page, items: await withDevices(context, page.items) };
 };
 

@@ -23,7 +23,7 @@ const parseCursor = (cursor) => {
   }
 };
 
-const decodeCursor = (cursor, columns) => {
+export const decodeCursor = (cursor, columns) => {
   const parts = parseCursor(cursor);
   const [firstColumn, ...values] = Array.isArray(parts) ? parts : [];
   if (firstColumn === columns[0] && columns.every((column, at) => fitsColumn(values[at], column))) {
@@ -35,17 +35,18 @@ const decodeCursor = (cursor, columns) => {
 /**
  * One page of a query as `{ items, next_cursor }`. The `by` columns, each as `table.column`, must
  * be selected and together be unique. A cursor holds their values, so a deep page costs no more
- * than the first.
+ * than the first. `widen` turns a query that selects only those columns into one for whole rows.
  */
 export const pageOf = async (query, { limit = DEFAULT_PAGE_SIZE, cursor }, order, present) => {
-  const { by, direction = 'asc' } = order;
-  let paged = by.reduce((sorted, column) => sorted.orderBy(column, direction), query);
+  const { by, direction = 'asc', widen } = order;
+  const sorted = (rows) => by.reduce((partly, column) => partly.orderBy(column, direction), rows);
+  let paged = sorted(query).limit(rowLimit(limit + 1));
   if (cursor) {
     const columns = sql`(${sql.join(by.map((column) => sql.ref(column)))})`;
     const values = sql`(${sql.join(decodeCursor(cursor, by))})`;
     paged = paged.where(columns, direction === 'asc' ? '>' : '<', values);
   }
-  const rows = await paged.limit(rowLimit(limit + 1)).execute();
+  const rows = await (widen ? sorted(widen(paged)) : paged).execute();
   const last = rows.length > limit && rows[limit - 1];
   return {
     items: rows.slice(0, limit).map(present),

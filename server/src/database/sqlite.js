@@ -69,6 +69,8 @@ const createPrivateFile = (dataDir) => {
   return file;
 };
 
+export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
 export const sqliteDialect = (dataDir) => {
   const Database = createRequire(import.meta.url)(DRIVER);
   const file = dataDir ? createPrivateFile(dataDir) : ':memory:';

@@ -5,8 +5,9 @@ import { isDelayed, isOpen } from '../../../domain/orderStatus.js';
 import { totalsFromSubtotal } from '../../../domain/totals.js';
 import { visible } from '../access/visibility.js';
 import { RUNNING_LOW } from '../catalog/stockItems.js';
-import { filtered, pageOf, rowLimit, searched } from '../database/lists.js';
+import { decodeCursor, filtered, pageOf, rowLimit, searched } from '../database/lists.js';
 import { prepared } from '../database/prepared.js';
+import { searchCandidates } from '../database/searchIndex.js';
 
 export const OPEN = sql`orders.closed_at is null`;
 export const URGENT = sql`orders.priority = 'urgent'`;
@@ -88,20 +89,34 @@ const presentRow = (context, row) => {
 const presentRows = async (context, query) =>
   (await query.execute()).map((row) => presentRow(context, row));
 
-export const listOrders = (context, query) => {
-  const rows = filtered(searched(orderRows(context), 'orders', query.q), [
+const NEWEST_FIRST = { by: ['orders.position'], direction: 'desc' };
+
+export const listOrders = async (context, query) => {
+  // Few orders are due from today on, and only a range with two ends is looked up by due date.
+  const lastDueDate = query.to ?? (query.from >= context.today ? LIMITS.lastDate : undefined);
+  const positions = visible(context, 'orders').select('orders.position');
+  const rows = filtered(searched(positions, 'orders', query.q), [
     ['status', '=', query.status],
     ['priority', '=', query.priority],
     ['assignee_id', '=', query.assignee],
     ['orders.customer_id', '=', query.customer_id],
     ['device_id', '=', query.device_id],
     ['due_date', '>=', query.from],
-    ['due_date', '<=', query.to],
+    ['due_date', '<=', lastDueDate],
     ['completed_on', '>=', query.completed_from],
     ['completed_on', '<=', query.completed_to],
   ]).$if(Boolean(query.view), (all) => all.where(VIEWS[query.view](context.today)));
-  const newestFirst = { by: ['orders.position'], direction: 'desc' };
-  return pageOf(rows, query, newestFirst, (row) => presentRow(context, row));
+  // A page is picked from indexes first, so that only its own orders are read and joined.
+  const widen = (picked) => orderRows(context).where('orders.position', 'in', picked);
+  const page = (among) =>
+    pageOf(among, query, { ...NEWEST_FIRST, widen }, (row) => presentRow(context, row));
+
+  const [before] = query.cursor ? decodeCursor(query.cursor, NEWEST_FIRST.by) : [];
+  const candidates = await searchCandidates(context, 'orders', query.q, before);
+  if (!candidates) return page(rows);
+  // The newest candidates nearly always fill the page. Where filters leave too few, all are read.
+  const found = await page(rows.where(candidates.condition));
+  return candidates.isComplete || found.next_cursor ? found : page(rows);
 };
 
 export const ordersById = (context, ids) =>

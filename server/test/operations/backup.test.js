@@ -141,5 +141,7 @@ test('no table is left out of backups', (t) =>
   withDatabase(folderStore(temporaryFolder(t)), async (db) => {
     await migrate(db);
     const tables = await db.introspection.getTables();
-    assert.deepEqual(tables.map(({ name }) => name).sort(), TABLES.toSorted());
+    // The database rebuilds its search indexes as rows are restored.
+    const holdingData = tables.map(({ name }) => name).filter((name) => !name.includes('_search'));
+    assert.deepEqual(holdingData.sort(), TABLES.toSorted());
   }));

@@ -29,6 +29,8 @@ for (const release of readdirSync(FIXTURES)) {
     const { token } = await clientFor(url).post('/auth/login', { email, password: PASSWORD });
     const manager = clientFor(url, token);
     assert.deepEqual(cutTo(view, await viewOfFirm(manager)), view);
+    const [{ id, number }] = (await manager.get('/orders')).items;
+    assert.equal((await manager.get(`/orders?q=${number}`)).items[0].id, id);
     assert.equal((await manager.post(`${open.path}/complete`, open.signed)).total, '27.00');
   };
 

@@ -1,4 +1,6 @@
-import { SqliteAdapter, sql } from 'kysely';
+import { sql } from 'kysely';
+import { isSqlite } from '../sqlite.js';
+import { describeTypicalData } from '../sqliteStatistics.js';
 
 // Dates and instants are ISO text. `bigint` holds scaled decimals and counters, `smallint` flags.
 
@@ -88,12 +90,12 @@ const INDEXES = {
   past_prices_by_subject: 'past_prices (subject_id, replaced_at)',
   orders_by_status: 'orders (company_id, status, position)',
   orders_by_assignee: 'orders (assignee_id, position)',
-  orders_by_customer: 'orders (customer_id, completed_at)',
-  orders_by_device: 'orders (device_id, completed_at)',
-  orders_by_due_date: 'orders (company_id, due_date)',
+  orders_by_customer: 'orders (customer_id, completed_at, assignee_id)',
+  orders_by_device: 'orders (device_id, completed_at, assignee_id)',
+  orders_by_due_date: 'orders (company_id, due_date, position)',
   orders_open: `orders (company_id, closed_at, position, assignee_id, priority, due_date)
     where closed_at is null`,
-  orders_completed: `orders (company_id, completed_on, total, km, travel_cost)
+  orders_completed: `orders (company_id, completed_on, position, total, km, travel_cost)
     where completed_on is not null`,
   orders_waiting: `orders (company_id, position)
     where hold_reason is not null or short_item is not null or late_lines = 1`,
@@ -106,12 +108,46 @@ const INDEXES = {
   reports_by_date: 'reports (company_id, created_at)',
 };
 
+// No company or customer is ever deleted, so their rowids have no gaps and never change.
+const sqliteSearchIndex = (table, key) => {
+  const write = `insert or replace into ${table}_search (rowid, search_text)
+    select (rowid << 40) + new.${key}, new.search_text from companies where id = new.company_id`;
+  return [
+    `create virtual table ${table}_search using fts5 (search_text, detail = none,
+      tokenize = 'trigram case_sensitive 1', content = '', contentless_delete = 1)`,
+    // Small pages let a search skip through the long lists of common trigrams.
+    `insert into ${table}_search (${table}_search, rank) values ('pgsz', 250)`,
+    `create trigger ${table}_added after insert on ${table} begin ${write}; end`,
+    `create trigger ${table}_reworded after update of search_text on ${table}
+      when new.search_text != old.search_text begin ${write}; end`,
+  ];
+};
+
+// Every search reads the whole list of pending entries, so it is kept short.
+const postgresSearchIndex = (table) =>
+  `create index ${table}_search on ${table} using gin (search_text gin_trgm_ops)
+    with (gin_pending_list_limit = 128)`;
+
+const SQLITE = {
+  bytes: 'blob',
+  search: [...sqliteSearchIndex('orders', 'position'), ...sqliteSearchIndex('customers', 'rowid')],
+};
+
+const POSTGRES = {
+  bytes: 'bytea',
+  search: [
+    'create extension if not exists pg_trgm',
+    ...['orders', 'customers'].map(postgresSearchIndex),
+  ],
+};
+
 export const up = async (db) => {
-  const bytes = db.getExecutor().adapter instanceof SqliteAdapter ? 'blob' : 'bytea';
-  for (const [name, columns] of Object.entries(tables(bytes))) {
-    await sql.raw(`create table ${name} (${columns})`).execute(db);
-  }
-  for (const [name, definition] of Object.entries(INDEXES)) {
-    await sql.raw(`create index ${name} on ${definition}`).execute(db);
-  }
+  const { bytes, search } = isSqlite(db) ? SQLITE : POSTGRES;
+  const statements = [
+    ...Object.entries(tables(bytes)).map(([name, columns]) => `create table ${name} (${columns})`),
+    ...Object.entries(INDEXES).map(([name, columns]) => `create index ${name} on ${columns}`),
+    ...search,
+  ];
+  for (const statement of statements) await sql.raw(statement).execute(db);
+  if (isSqlite(db)) await describeTypicalData(db);
 };

@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { newFirm } from '../support/api.js';
+
+// More than the search index offers as candidates at once.
+const MANY = 230;
+
+const everyPage = async (client, path, query) => {
+  const items = [];
+  let cursor = '';
+  do {
+    const page = await client.get(`${path}?${new URLSearchParams({ ...query, cursor })}`);
+    items.push(...page.items);
+    cursor = page.next_cursor;
+  } while (cursor);
+  return items.map(({ id }) => id);
+};
+
+test('a word in hundreds of orders finds each once, newest first, under any filter', async () => {
+  const { manager, technician, addDevice, addOrder } = await newFirm();
+  const device = await addDevice();
+  const oldest = await addOrder({ device, description: 'Leaking', assignee_id: technician.id });
+  const ids = [oldest.id];
+  for (let count = 1; count < MANY; count += 1) {
+    ids.unshift((await addOrder({ device, description: 'Leaking valve' })).id);
+  }
+  await addOrder({ device, description: 'Leap, break in king' });
+
+  for (const limit of [7, 199, 200, 500]) {
+    assert.deepEqual(await everyPage(manager, '/orders', { q: 'leaking', limit }), ids);
+  }
+  assert.deepEqual(await everyPage(manager, '/orders', { q: 'leak', status: 'assigned' }), [
+    oldest.id,
+  ]);
+  assert.deepEqual(await everyPage(technician, '/orders', { q: 'leak' }), [oldest.id]);
+});
+
+test('a word in hundreds of customers finds them all', async () => {
+  const { manager, addCustomer } = await newFirm();
+  const ids = [];
+  while (ids.length < MANY) ids.push((await addCustomer({ name: `Flat ${1000 + ids.length}` })).id);
+  assert.deepEqual(await everyPage(manager, '/customers', { q: 'flat' }), ids);
+  assert.deepEqual(await everyPage(manager, '/customers', { q: 'fl 1229' }), [ids.at(-1)]);
+});
+
+test('search follows a change of name, in any script and in one company only', async () => {
+  const [firm, other] = [await newFirm(), await newFirm()];
+  await other.addOrder({ description: 'Петрова' });
+  const order = await firm.addOrder();
+  const found = async (q) => [
+    ...(await everyPage(firm.manager, '/orders', { q })),
+    ...(await everyPage(firm.manager, '/customers', { q })),
+  ];
+  assert.deepEqual(await found('bakery'), [order.id, order.customer_id]);
+  assert.deepEqual(await found('петров'), []);
+
+  await firm.manager.patch(`/customers/${order.customer_id}`, { name: 'Анна Петрова' });
+  assert.deepEqual(await found('bakery'), []);
+  assert.deepEqual(await found('"ЕТРОВ" ан*'), [order.id, order.customer_id]);
+  assert.deepEqual(await found('𐐀𐐁𐐂 OR NEAR(петров)'), []);
+});
