@@ -11,7 +11,7 @@ import useFileShare from '../../../hooks/useFileShare';
 import useOrder from '../../../hooks/useOrder';
 import usePdf from '../../../hooks/usePdf';
 import layoutStyles from '../../../styles/layoutStyles';
-import LogTimeButton from '../Work/LogTimeButton';
+import useTimeOffer from '../Work/useTimeOffer';
 
 const Pages = ({ file, label }) => {
   const { t } = useTranslation();
@@ -49,12 +49,13 @@ const DocumentScreen = ({ route: { params } }) => {
   const { kind, id, name } = params;
   const pdf = usePdf({ kind, id, fileName: fileNameOf(params, t) });
   const { order } = useOrder(kind === 'order' ? id : null);
+  const timeOffer = useTimeOffer(order);
   const share = useFileShare();
   const title = t(`work.files.titles.${kind}`, { defaultValue: 'PDF' });
 
   const footer = (
     <View style={layoutStyles.wrap}>
-      <LogTimeButton order={order} style={styles.button} />
+      {timeOffer && <Button kind="outlined" style={styles.button} {...timeOffer} />}
       <Button
         icon="share-variant"
         label={t('work.files.share')}

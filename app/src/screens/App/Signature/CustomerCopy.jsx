@@ -7,6 +7,7 @@ import Text from '../../../components/atoms/Text';
 import OrderStatement from '../../../components/organisms/OrderStatement';
 import WorkNoteDialog from '../../../components/organisms/WorkNoteDialog';
 import { useFormat } from '../../../context/formatContext';
+import { deviceName } from '../../../helpers/deviceName';
 import layoutStyles from '../../../styles/layoutStyles';
 import theme from '../../../themes/theme';
 
@@ -22,7 +23,7 @@ const CustomerCopy = ({ order, onSaveNote }) => {
         <View>
           <Text bold>{customer.name}</Text>
           <Text variant="small" color="muted">
-            {[siteAddress(order), `${device.make} ${device.model}`, device.serial].join(' · ')}
+            {[siteAddress(order), deviceName(device), device.serial].filter(Boolean).join(' · ')}
           </Text>
         </View>
         {Boolean(order.work_note) && <Text>{order.work_note}</Text>}

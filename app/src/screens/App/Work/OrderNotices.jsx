@@ -7,6 +7,7 @@ import { ROUTES } from '../../../data/routes';
 import { problemText } from '../../../helpers/problemText';
 import OrderChangesNotice from '../Sync/OrderChangesNotice';
 import { useOrderContext } from './orderContext';
+import useTimeOffer from './useTimeOffer';
 
 const refusalAdvice = ({ code }, isManager) => {
   if (code !== 'not_enough_stock') return 'kept';
@@ -36,14 +37,22 @@ const FinishNotice = () => {
   );
 };
 
-/** What stands between this order and its completion, at the top of every tab. */
+/** What holds this order up, or how it ended, at the top of every tab. */
 const OrderNotices = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { order, resume, manager } = useOrderContext();
+  const timeOffer = useTimeOffer(order);
   return (
     <>
       <OrderChangesNotice orderId={order.id} />
+      {order.status === 'completed' && (
+        <Notice
+          kind="success"
+          text={t('work.finish.signedBy', { name: order.signer_name })}
+          action={timeOffer}
+        />
+      )}
       {order.status === 'cancelled' && (
         <TitledNotice icon="cancel" title={t('work.cancel.notice')} text={order.cancel_reason} />
       )}

@@ -48,7 +48,7 @@ const AssignmentSection = () => {
           label={
             order.received_at
               ? t('work.assignment.received', { when: format.instant(order.received_at) })
-              : t('common.notReceived')
+              : t('orders.notReceived')
           }
         />
       )}

@@ -7,6 +7,7 @@ import Text from '../../../../components/atoms/Text';
 import Touchable from '../../../../components/atoms/Touchable';
 import Fact from '../../../../components/molecules/Fact';
 import { DEVICE_ICONS } from '../../../../data/icons';
+import { deviceName } from '../../../../helpers/deviceName';
 import layoutStyles from '../../../../styles/layoutStyles';
 import theme from '../../../../themes/theme';
 import { useOrderContext } from '../orderContext';
@@ -18,6 +19,7 @@ const JobCard = () => {
   const { order } = useOrderContext();
   const [isUnfolded, setUnfolded] = useState(false);
   const { device } = order;
+  const warranty = device.warranty_end && t(`common.warranty.${order.warranty_status}`);
   return (
     <>
       <Touchable
@@ -39,7 +41,7 @@ const JobCard = () => {
             {Boolean(device.access_note) && <Fact icon="key" text={device.access_note} lines={3} />}
             <Fact
               icon={DEVICE_ICONS[device.type]}
-              text={`${device.make} ${device.model} · ${t(`common.warranty.${order.warranty_status}`)}`}
+              text={[deviceName(device), warranty].filter(Boolean).join(' · ')}
             />
           </View>
         )}

@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { siteAddress } from '../../../../../../domain/devices.js';
 import Button from '../../../../components/atoms/Button';
-import Flag from '../../../../components/atoms/Flag';
 import Text from '../../../../components/atoms/Text';
 import Fact from '../../../../components/molecules/Fact';
 import Section from '../../../../components/molecules/Section';
 import ValueRow from '../../../../components/molecules/ValueRow';
+import WarrantyFlag from '../../../../components/molecules/WarrantyFlag';
 import Timeline from '../../../../components/organisms/Timeline';
 import { useFormat } from '../../../../context/formatContext';
 import { DEVICE_ICONS } from '../../../../data/icons';
 import { ROUTES } from '../../../../data/routes';
+import { deviceName } from '../../../../helpers/deviceName';
 import { openLink, phoneLink } from '../../../../helpers/openLink';
 import { useOrderContext } from '../orderContext';
 import HistorySection from './HistorySection';
@@ -22,7 +23,6 @@ const JobDetails = () => {
   const navigation = useNavigation();
   const { order } = useOrderContext();
   const { customer, device } = order;
-  const isCovered = order.warranty_status === 'active';
   const link = (route, id, label) => ({
     icon: 'chevron-right',
     label: t(`work.job.${label}`),
@@ -58,19 +58,14 @@ const JobDetails = () => {
         title={t(`common.deviceType.${device.type}`)}
         action={link(ROUTES.Device, device.id, 'openDevice')}
       >
-        <Text selectable bold>{`${device.make} ${device.model}`}</Text>
+        <Text selectable bold>
+          {deviceName(device)}
+        </Text>
         <ValueRow label={t('work.job.serial')} value={device.serial} />
         {device.install_date && (
           <ValueRow label={t('work.job.installed')} value={format.date(device.install_date)} />
         )}
-        {device.warranty_end && (
-          <ValueRow label={t('work.job.warrantyEnd')} value={format.date(device.warranty_end)} />
-        )}
-        <Flag
-          icon={isCovered ? 'shield-check' : 'shield-off-outline'}
-          color={isCovered ? 'success' : 'muted'}
-          label={t(`common.warranty.${order.warranty_status}`)}
-        />
+        <WarrantyFlag device={device} date={order.order_date} />
       </Section>
       <HistorySection visits={device.history.filter((visit) => visit.id !== order.id)} />
       <Timeline events={order.timeline} />

@@ -35,7 +35,7 @@ const AddFromCatalog = ({ kind, useCatalog, availability, warningOnAdding }) => 
   const add = (item) => {
     const warning = warningOnAdding?.(item);
     const added = t('work.lines.added', { name: item.name });
-    offerUndo(addOne(kind, item), warning ? `${added}. ${warning}` : added, warning && 'error');
+    offerUndo(addOne(kind, item), warning ? `${added}. ${warning}` : added, warning && 'warning');
   };
 
   return (
@@ -43,7 +43,6 @@ const AddFromCatalog = ({ kind, useCatalog, availability, warningOnAdding }) => 
       {usual.map((item) => (
         <AddTile
           key={item.id}
-          label={t('work.lines.add', { name: item.name })}
           title={item.name}
           detail={format.money(item.price)}
           warning={availability?.(item).isShort && availability(item).text}

@@ -7,7 +7,6 @@ import Section from '../../../../components/molecules/Section';
 import OrderStatement from '../../../../components/organisms/OrderStatement';
 import AssignmentSection from '../details/AssignmentSection';
 import JobDetails from '../details/JobDetails';
-import LogTimeButton from '../LogTimeButton';
 import { useOrderContext } from '../orderContext';
 import OrderNotices from '../OrderNotices';
 
@@ -32,7 +31,6 @@ const SummaryTab = () => {
   return (
     <ScrollBody>
       <OrderNotices />
-      <LogTimeButton order={order} />
       {manager && <AssignmentSection />}
       <WorkNoteSection />
       <Section icon="calculator" title={t('work.totals.title')}>

@@ -50,7 +50,6 @@ const TravelTab = () => {
       <OrderNotices />
       {isOpen(order) && lastKm && (
         <AddTile
-          label={t('work.travel.addLast', { distance: distance(lastKm) })}
           title={t('work.travel.asLastVisit', { distance: distance(lastKm) })}
           detail={format.money(lineAmount(lastKm, rate))}
           count={order.travel.filter((trip) => trip.km === lastKm).length}
