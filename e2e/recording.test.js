@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+import { signOrder } from '../server/test/support/firm.js';
+import { signaturePng } from '../server/test/support/signatures.js';
+import { browserTest } from './support/browserTest.js';
+import {
+  addTile,
+  button,
+  firmWithOrder,
+  openOrderAs,
+  runningTotal,
+  tab,
+} from './support/orderScreen.js';
+import { signIn } from './support/signIn.js';
+import { drawSignature, shownPdf } from './support/signing.js';
+
+const typeQuantity = async (page, name, typed) => {
+  await page.getByRole('button', { name: `change quantity: ${name}` }).click();
+  if (typed) await page.getByLabel('Quantity', { exact: true }).fill(typed);
+  await button(page, 'Save').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+};
+
+browserTest('a routine job takes at most 11 taps besides the signature', async (browser) => {
+  const firm = await firmWithOrder(browser.server);
+  const { technician, order: lastVisit } = firm;
+  const path = `/orders/${lastVisit.id}`;
+  // The usual ones sort last in lists too long to be shown whole.
+  for (let index = 0; index < 12; index += 1) {
+    await firm.addItem({ name: `Adapter ${index}` });
+    await firm.addService({ name: `Adjustment ${index}` });
+  }
+  for (const name of ['Burner gasket', 'Electrode']) {
+    await technician.post(`${path}/parts`, { item_id: (await firm.addItem({ name })).id, qty: 1 });
+  }
+  await technician.post(`${path}/services`, { service_id: (await firm.addService()).id, qty: 1 });
+  await technician.post(`${path}/travel`, { km: 40 });
+  await technician.post(`${path}/start`);
+  await technician.post(
+    `${path}/complete`,
+    await signOrder(technician, lastVisit.id, await signaturePng()),
+  );
+  const order = await firm.addOrder({ device: lastVisit.device, assignee_id: technician.id });
+
+  const page = await browser.openPage('phone');
+  await signIn(page, technician);
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('touchstart', () => (window.taps += 1), { capture: true });
+  });
+  await page.getByText(order.number).tap();
+  await button(page, 'Start').tap();
+  await addTile(page, 'Burner gasket').tap();
+  await addTile(page, 'Electrode').tap();
+  await tab(page, 'Services').tap();
+  await addTile(page, 'Annual service').tap();
+  await tab(page, 'Travel').tap();
+  await page.getByRole('button', { name: 'as on the last visit' }).tap();
+  await button(page, 'Complete').tap();
+  await drawSignature(page);
+  await button(page, 'Use “Sample Bakery”').tap();
+  await button(page, 'Confirm').tap();
+
+  await shownPdf(page).getByText('132.00').waitFor();
+  assert.equal(await page.evaluate(() => window.taps), 11);
+  const { status, total } = await technician.get(`/orders/${order.id}`);
+  assert.deepEqual({ status, total }, { status: 'completed', total: '132.00' });
+});
+
+browserTest('screen, API and PDF round fractional lines alike', async ({ server, openPage }) => {
+  const firm = await firmWithOrder(server, { company: { km_rate: '0.45' } });
+  await firm.addItem({ name: 'Inhibitor', unit: 'l', price: '12.35' });
+  const page = await openPage('phone');
+  await openOrderAs(page, firm.technician, firm.order);
+
+  await button(page, 'Start').click();
+  await addTile(page, 'Inhibitor').click();
+  await typeQuantity(page, 'Inhibitor', '1.5');
+  await tab(page, 'Travel').click();
+  await page.getByLabel('Distance').fill('12.5');
+  await button(page, 'Add trip').click();
+  await tab(page, 'Summary').click();
+  await page.getByTestId('amount:Subtotal').getByText('€24.16').waitFor();
+
+  await button(page, 'Complete').click();
+  await drawSignature(page);
+  await page.getByLabel('Name of the signer').fill('Łucja Čović');
+  await button(page, 'Confirm').click();
+  await shownPdf(page).getByText('24.16', { exact: true }).waitFor();
+  await shownPdf(page).getByText('Łucja Čović').waitFor();
+  assert.equal((await firm.manager.get(`/orders/${firm.order.id}`)).subtotal, '24.16');
+});
+
+browserTest('a quantity typed with a comma survives being saved again', async (browser) => {
+  const firm = await firmWithOrder(browser.server, { company: { vat_rate: '0' } });
+  await firm.addService({ name: 'Labour', price: '40.00' });
+  const page = await browser.openPage('phone');
+  await openOrderAs(page, firm.technician, firm.order);
+  await tab(page, 'Services').click();
+  await addTile(page, 'Labour').click();
+
+  await typeQuantity(page, 'Labour', '1,5');
+  await runningTotal(page, '€60.00');
+  await typeQuantity(page, 'Labour');
+  await runningTotal(page, '€60.00');
+
+  await page.getByText('Sent', { exact: true }).waitFor();
+  assert.equal((await firm.manager.get(`/orders/${firm.order.id}`)).total, '60.00');
+});
