@@ -1,5 +1,6 @@
 import { Argument, Command } from 'commander';
 import { IMPORT_KINDS } from '../../../domain/schemas/imports.js';
+import { keepHeapSmall } from '../hosting/heap.js';
 import { RELEASE } from '../release.js';
 import {
   addressOptions,
@@ -25,7 +26,10 @@ command(
   'serve',
   'serve the API at / and the web app at /app/',
   [...storeOptions(), ...addressOptions(), ...serveOptions()],
-  async () => (await import('./serve.js')).serve,
+  async () => {
+    keepHeapSmall();
+    return (await import('./serve.js')).serve;
+  },
 );
 
 command(

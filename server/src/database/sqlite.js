@@ -6,6 +6,8 @@ import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysel
 // better-sqlite3 13 ships its binaries but needs Node 22.
 const DRIVER = parseInt(process.versions.node) < 22 ? 'better-sqlite3-node20' : 'better-sqlite3';
 const CACHED_STATEMENTS = 500;
+// The system's file cache holds the rest.
+const PAGE_CACHE_KIB = 4096;
 const LOCK_WAIT_MS = 30_000;
 
 class Driver extends SqliteDriver {
@@ -79,6 +81,7 @@ export const sqliteDialect = (dataDir) => {
   // In WAL mode the default does not sync each commit.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   const config = { database: withStatementCache(database) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new Driver(config),
