@@ -1,4 +1,5 @@
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { isFinish } from '../services/offline/sendingOrder';
 import { selectNotices, selectSyncedAt } from '../store/cache/cacheSlice';
 import { selectSignedOrders } from '../store/cache/orderSelectors';
 import { selectNeedingAttention, selectWaiting } from '../store/outbox/attention';
@@ -10,6 +11,8 @@ const selectStatus = (state) => ({
   isStorageFull: state.connection.isStorageFull,
   lastSyncAt: selectSyncedAt(state),
   waitingCount: selectWaiting(state).length,
+  // Without the signatures, which `signedCount` covers.
+  unsentCount: selectWaiting(state).filter((entry) => !isFinish(entry)).length,
   attentionCount: selectNeedingAttention(state).length,
   signedCount: selectSignedOrders(state).length,
   noticeCount: Object.keys(selectNotices(state)).length,

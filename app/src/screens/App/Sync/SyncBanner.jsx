@@ -18,7 +18,7 @@ const lookOf = ({ isOnline, attentionCount, isStorageFull }) => {
   return { icon: 'information', kind: 'info' };
 };
 
-const messagesOf = (status, t, format) => {
+const messagesOf = (status, t) => {
   const counted = (key, count) => count > 0 && t(`sync.banner.${key}`, { count });
   return [
     !status.isOnline && t('sync.offline'),
@@ -26,8 +26,7 @@ const messagesOf = (status, t, format) => {
     status.isStorageFull && t('sync.banner.storageFull'),
     counted('signed', status.signedCount),
     counted('changed', status.noticeCount),
-    !status.isOnline && counted('waiting', status.waitingCount),
-    !status.isOnline && lastSyncText(status.lastSyncAt, t, format),
+    !status.isOnline && counted('waiting', status.unsentCount),
   ].filter(Boolean);
 };
 
@@ -38,7 +37,7 @@ const SyncBanner = () => {
   const navigation = useNavigation();
   const route = useRoute();
   const status = useSyncStatus();
-  const [headline, ...details] = messagesOf(status, t, format);
+  const [headline, ...details] = messagesOf(status, t);
 
   // The customer holds the phone on the one screen, and the other says all of this at length.
   const isQuietScreen = [ROUTES.Signature, ROUTES.NeedsAttention].includes(route.name);
@@ -59,11 +58,19 @@ const SyncBanner = () => {
       >
         <Icon name={icon} size={20} color={kind} />
         <View style={layoutStyles.fill}>
-          <Text variant="small" bold>
-            {headline}
-          </Text>
+          <View style={layoutStyles.spread}>
+            <Text variant="small" bold>
+              {headline}
+            </Text>
+            {!status.isOnline && (
+              <Text variant="caption">{lastSyncText(status.lastSyncAt, t, format)}</Text>
+            )}
+          </View>
+          {/* One line, so that a tap that changes a count moves nothing under the thumb. */}
           {!isQuietScreen && details.length > 0 && (
-            <Text variant="caption">{details.join(' · ')}</Text>
+            <Text variant="caption" numberOfLines={1}>
+              {details.join(' · ')}
+            </Text>
           )}
         </View>
         {!isQuietScreen && <Icon name="chevron-right" color="muted" />}
