@@ -1,10 +1,9 @@
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { isFinish } from '../services/offline/sendingOrder';
 import { selectNotices, selectSyncedAt } from '../store/cache/cacheSlice';
 import { selectSignedOrders } from '../store/cache/orderSelectors';
 import { selectNeedingAttention, selectWaiting } from '../store/outbox/attention';
 import { selectIsOnline } from '../store/sync/connectionSlice';
-import { syncNow } from '../store/sync/syncNow';
 
 const selectStatus = (state) => ({
   isOnline: selectIsOnline(state),
@@ -18,9 +17,8 @@ const selectStatus = (state) => ({
   noticeCount: Object.keys(selectNotices(state)).length,
 });
 
-const useSyncStatus = () => {
-  const dispatch = useDispatch();
-  return { ...useSelector(selectStatus, shallowEqual), syncNow: () => dispatch(syncNow()) };
-};
+/** The counts change at every tap, so what is costly to render should `pick` only what it shows. */
+const useSyncStatus = (pick = (status) => status) =>
+  useSelector((state) => pick(selectStatus(state)), shallowEqual);
 
 export default useSyncStatus;

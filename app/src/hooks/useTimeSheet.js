@@ -12,7 +12,7 @@ export const useCancelEntry = () => useAction(TimeEntryService.cancel).submit;
 /** A person's orders, to link an entry to. Offline, one's own open orders are still at hand. */
 export const useOrdersToLink = (personId) => {
   const { user } = useSession();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useSyncStatus((status) => status.isOnline);
   const [query, setQuery] = useState('');
   const fromServer = usePagedList(OrderService.list({ assignee: personId, q: query.trim() }));
   const { orders, ...onDevice } = useMyOrders(query);

@@ -36,7 +36,7 @@ const MenuItem = ({ label, icon, count, isCurrent, onPress }) => (
 const MainMenu = ({ state, navigation, staysOpen }) => {
   const { t } = useTranslation();
   const { user, company } = useSession();
-  const { attentionCount } = useSyncStatus();
+  const attentionCount = useSyncStatus((status) => status.attentionCount);
   const isHidden = useDrawerStatus() === 'closed' && !staysOpen;
   if (!user) return null;
 

@@ -12,6 +12,7 @@ import { ROUTES } from '../../../data/routes';
 import { problemText } from '../../../helpers/problemText';
 import useAttention from '../../../hooks/useAttention';
 import useOfficeChanges from '../../../hooks/useOfficeChanges';
+import useSynced from '../../../hooks/useSynced';
 import useSyncStatus from '../../../hooks/useSyncStatus';
 import OrderChangesNotice from './OrderChangesNotice';
 import RefusedEntry from './RefusedEntry';
@@ -20,11 +21,12 @@ import { entrySubtitle, entryTitle, lastSyncText } from './syncWords';
 const SyncNow = () => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { lastSyncAt, syncNow } = useSyncStatus();
+  const { lastSyncAt } = useSyncStatus();
+  const { refresh } = useSynced();
   const [isSyncing, setSyncing] = useState(false);
   const sync = () => {
     setSyncing(true);
-    syncNow().finally(() => setSyncing(false));
+    refresh().finally(() => setSyncing(false));
   };
   return (
     <>

@@ -12,6 +12,12 @@ import layoutStyles from '../../../styles/layoutStyles';
 import theme from '../../../themes/theme';
 import { lastSyncText } from './syncWords';
 
+// With a connection, work waits only for a moment, which is no news.
+const shownOf = ({ waitingCount, unsentCount, ...status }) => ({
+  ...status,
+  unsentCount: status.isOnline ? 0 : unsentCount,
+});
+
 const lookOf = ({ isOnline, attentionCount, isStorageFull }) => {
   if (!isOnline) return { icon: 'cloud-off-outline', kind: 'warning' };
   if (attentionCount || isStorageFull) return { icon: 'alert', kind: 'warning' };
@@ -26,7 +32,7 @@ const messagesOf = (status, t) => {
     status.isStorageFull && t('sync.banner.storageFull'),
     counted('signed', status.signedCount),
     counted('changed', status.noticeCount),
-    !status.isOnline && counted('waiting', status.unsentCount),
+    counted('waiting', status.unsentCount),
   ].filter(Boolean);
 };
 
@@ -36,7 +42,7 @@ const SyncBanner = () => {
   const format = useFormat();
   const navigation = useNavigation();
   const route = useRoute();
-  const status = useSyncStatus();
+  const status = useSyncStatus(shownOf);
   const [headline, ...details] = messagesOf(status, t);
 
   // The customer holds the phone on the one screen, and the other says all of this at length.
