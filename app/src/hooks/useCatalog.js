@@ -5,13 +5,12 @@ import useSynced from './useSynced';
 
 /** The stock or the price list, searched on the device. */
 const useCatalog = (selectCatalog, { query = '', withInactive = false } = {}) => {
-  const { items: all, mostUsed, byId } = useSelector(selectCatalog);
+  const { all, items: active, mostUsed, byId } = useSelector(selectCatalog);
+  const listed = withInactive ? all : active;
   const items = useMemo(() => {
     const words = searchWords(query);
-    return all.filter(
-      (item) => (withInactive || item.active) && matchesSearch(item.searchText, words),
-    );
-  }, [all, query, withInactive]);
+    return words.length ? listed.filter((item) => matchesSearch(item.searchText, words)) : listed;
+  }, [listed, query]);
   return { items, mostUsed, byId, ...useSynced() };
 };
 

@@ -14,21 +14,32 @@ const searchable = weakMapMemoize((item) => ({
   ...(item.reserved !== undefined && { available: availableStock(item) }),
 }));
 
-const bySearchText = (one, other) => (one.searchText < other.searchText ? -1 : 1);
+// Active ones come first, so that a picker's list is a slice of the whole.
+const inListOrder = (one, other) =>
+  other.active - one.active || (one.searchText < other.searchText ? -1 : 1);
 
-const sorted = (buckets) =>
-  recordsIn(buckets)
+/** The sorting and indexing, which only a sync can change. */
+const indexed = (buckets) => {
+  const all = recordsIn(buckets)
     .map((item) => searchable(item))
-    .sort(bySearchText);
+    .sort(inListOrder);
+  const active = all.filter((item) => item.active);
+  const used = active.filter((item) => item.use_count > 0);
+  return {
+    all,
+    activeCount: active.length,
+    positions: new Map(all.map((item, position) => [item.id, position])),
+    mostUsedIds: used
+      .sort((one, other) => other.use_count - one.use_count)
+      .slice(0, MOST_USED)
+      .map((item) => item.id),
+  };
+};
 
-const catalogOf = (items) => ({
-  items,
-  byId: new Map(items.map((item) => [item.id, item])),
-  mostUsed: items
-    .filter((item) => item.active && item.use_count > 0)
-    .sort((one, other) => other.use_count - one.use_count)
-    .slice(0, MOST_USED),
-});
+const catalogOf = ({ all, activeCount, positions, mostUsedIds }) => {
+  const byId = { has: (id) => positions.has(id), get: (id) => all[positions.get(id)] };
+  return { all, items: all.slice(0, activeCount), byId, mostUsed: mostUsedIds.map(byId.get) };
+};
 
 /** By item, the quantities that unsent work frees (positive) or reserves (negative). */
 const selectUnsentDemand = createSelector(
@@ -44,18 +55,21 @@ const selectUnsentDemand = createSelector(
   },
 );
 
-const selectSyncedStock = createSelector([(state) => state.cache.stock], sorted);
+const selectSyncedStock = createSelector([(state) => state.cache.stock], indexed);
 
-export const selectStock = createSelector([selectSyncedStock, selectUnsentDemand], (items, terms) =>
-  catalogOf(
-    items.map((item) =>
-      terms[item.id]
-        ? { ...item, available: toQuantity(sum([item.available, ...terms[item.id]])) }
-        : item,
-    ),
-  ),
+export const selectStock = createSelector(
+  [selectSyncedStock, selectUnsentDemand],
+  (stock, demand) => {
+    const all = [...stock.all];
+    for (const [id, terms] of Object.entries(demand).filter(([id]) => stock.positions.has(id))) {
+      const position = stock.positions.get(id);
+      const item = all[position];
+      all[position] = { ...item, available: toQuantity(sum([item.available, ...terms])) };
+    }
+    return catalogOf({ ...stock, all });
+  },
 );
 
 export const selectPriceList = createSelector([(state) => state.cache.services], (buckets) =>
-  catalogOf(sorted(buckets)),
+  catalogOf(indexed(buckets)),
 );
