@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { browserTest } from './support/browserTest.js';
-import { button, firmWithOrder, openOrderAs, runningTotal, tab } from './support/orderScreen.js';
+import {
+  addTile,
+  button,
+  firmWithOrder,
+  openOrderAs,
+  runningTotal,
+  tab,
+} from './support/orderScreen.js';
 import { signIn } from './support/signIn.js';
 import { drawSignature } from './support/signing.js';
 
@@ -27,7 +34,7 @@ browserTest('Offline work: a service added offline syncs on reconnecting', async
   await goOffline(page);
 
   await tab(page, 'Services').click();
-  await button(page, 'Add Annual service').click();
+  await addTile(page, 'Annual service').click();
   await shown(page, /^Waiting$/).waitFor();
   await runningTotal(page, '€72.00');
   assert.equal((await onServer()).total, '0.00');
@@ -56,10 +63,10 @@ browserTest(
 
     await page.getByText(order.number).click();
     await button(page, 'Start').click();
-    await button(page, 'Add Burner gasket').click();
+    await addTile(page, 'Burner gasket').click();
     await button(page, 'One more: Burner gasket').click();
     await tab(page, 'Services').click();
-    await button(page, 'Add Annual service').click();
+    await addTile(page, 'Annual service').click();
     await tab(page, 'Travel').click();
     await page.getByLabel('Distance').fill('40');
     await button(page, 'Add trip').click();
@@ -101,10 +108,10 @@ browserTest('two offline tabs add to each other’s unsent work', async (browser
   await runningTotal(second, '€0.00');
   await goOffline(first);
 
-  await button(first, 'Add Burner gasket').click();
+  await addTile(first, 'Burner gasket').click();
   await button(second, 'One more: Burner gasket').click();
   await tab(second, 'Services').click();
-  await button(second, 'Add Annual service').click();
+  await addTile(second, 'Annual service').click();
   await runningTotal(first, '€108.00');
 
   await first.context().setOffline(false);
@@ -136,7 +143,7 @@ browserTest('a browser with full storage says so, and confirms nothing', async (
     }
   });
 
-  await button(page, 'Add Burner gasket').click();
+  await addTile(page, 'Burner gasket').click();
   await shown(page, 'This device’s storage is full. Nothing was saved').waitFor();
   await runningTotal(page, '€0.00');
 });

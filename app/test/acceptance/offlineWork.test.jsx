@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { expectRunningTotal, openOrder, openTab, tap } from '../support/orderScreen';
+import { expectRunningTotal, openOrder, openTab } from '../support/orderScreen';
 import { goOffline, goOnline, renderApp, restartApp } from '../support/renderApp';
 import { completeWithSignature } from '../support/signing';
 import { withStandIn } from '../support/standIn';
+import { tap } from '../support/user';
 
 const standIn = withStandIn();
 
@@ -21,7 +22,7 @@ test('Offline work: a service added offline syncs on reconnecting, and the total
   await screen.findByText('Offline');
 
   await openTab('Services');
-  await tap('Add Annual service');
+  await tap(/^Add Annual service,/);
   await screen.findByText('Waiting');
   await expectRunningTotal('€72.00');
   expect(await onServer()).toMatchObject({ services: [], total: '0.00' });
@@ -42,10 +43,10 @@ test('Offline work: a whole job signed offline outlives a restart, and finishes 
 
   fireEvent.press(await screen.findByText(order.number));
   await tap('Start');
-  await tap('Add Burner gasket');
+  await tap(/^Add Burner gasket,/);
   await tap('One more: Burner gasket');
   await openTab('Services');
-  await tap('Add Annual service');
+  await tap(/^Add Annual service,/);
   await openTab('Travel');
   fireEvent.changeText(await screen.findByLabelText('Distance'), '40');
   await tap('Add trip');

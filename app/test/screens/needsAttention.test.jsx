@@ -1,15 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createAppStore } from '../../src/store/createAppStore';
 import { addTimeEntry } from '../../src/store/outbox/queueTime';
 import { restoreSession } from '../../src/store/session/storedSession';
 import { connectionLost } from '../../src/store/sync/connectionSlice';
 import { goOffline, goOnline, renderApp, restartApp } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
+import { fillIn, tap } from '../support/user';
 
 const standIn = withStandIn();
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 /** Opens Needs attention with one time entry, which overlaps another that the phone had not seen. */
 const openRefusedHours = async () => {
@@ -25,7 +24,7 @@ const openRefusedHours = async () => {
   await restartApp();
   await screen.findByText('1 change waiting');
   await goOnline();
-  await press(/1 change needs attention/);
+  await tap(/1 change needs attention/);
   await screen.findByText('This overlaps the entry from 08:00 to 12:00');
   const onServer = async () => (await technician.get('/time-entries')).items;
   return { technician, clash, onServer };
@@ -34,17 +33,17 @@ const openRefusedHours = async () => {
 test('a refused entry is corrected and sent again', async () => {
   const { technician, clash, onServer } = await openRefusedHours();
   await technician.post(`/time-entries/${clash.id}/cancel`);
-  await press('Correct');
-  fireEvent.changeText(await screen.findByLabelText('Break (minutes)'), '30');
-  await press('Send again');
+  await tap('Correct');
+  await fillIn({ 'Break (minutes)': '30' });
+  await tap('Send again');
   await screen.findByText('Everything has been sent');
   expect(await onServer()).toMatchObject([{ start: '11:00', minutes: 150 }]);
 });
 
 test('a refused entry is dismissed only after a question', async () => {
   const { clash, onServer } = await openRefusedHours();
-  await press('Dismiss');
-  await press('Dismiss it');
+  await tap('Dismiss');
+  await tap('Dismiss it');
   await screen.findByText('Everything has been sent');
   expect(await onServer()).toEqual([clash]);
 });
@@ -55,9 +54,9 @@ test('the technician is told what the office changed, without doing anything', a
   await renderApp(technician);
   await screen.findByText('Sample Bakery');
   await manager.patch(`/orders/${order.id}`, { priority: 'urgent' });
-  await press(/1 of your orders has changed/);
+  await tap(/1 of your orders has changed/);
   await screen.findByText('Priority: Urgent (was Normal)');
-  await press('Got it');
+  await tap('Got it');
   await screen.findByText('Everything has been sent');
 });
 
