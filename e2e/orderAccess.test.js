@@ -31,7 +31,7 @@ for (const [name, [device, options, textScale]] of Object.entries(SCREENS)) {
     await checkOnceShown(page.getByText('1 pcs available'));
     await page.getByText('1 pcs available').click();
     await button(page, `One more: ${LONG_NAME}`).click();
-    await checkOnceShown(page.getByText('Only 1 pcs in stock'));
+    await checkOnceShown(page.getByText('Only 1 pcs in stock', { exact: true }));
 
     await page.getByRole('button', { name: 'change quantity' }).click();
     await page.getByLabel('Quantity', { exact: true }).fill('1');
@@ -42,6 +42,7 @@ for (const [name, [device, options, textScale]] of Object.entries(SCREENS)) {
     await addTile(page, 'Annual service').click();
     await checkOnceShown(button(page, 'One more: Annual service'));
     await tab(page, 'Travel').click();
+    await button(page, 'Enter km').click();
     await page.getByLabel('Distance').fill('12.5');
     await button(page, 'Add trip').click();
     await checkOnceShown(page.getByRole('button', { name: 'change quantity: Trip' }));

@@ -76,6 +76,7 @@ browserTest('screen, API and PDF round fractional lines alike', async ({ server,
   await addTile(page, 'Inhibitor').click();
   await typeQuantity(page, 'Inhibitor', '1.5');
   await tab(page, 'Travel').click();
+  await button(page, 'Enter km').click();
   await page.getByLabel('Distance').fill('12.5');
   await button(page, 'Add trip').click();
   await tab(page, 'Summary').click();

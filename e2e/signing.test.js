@@ -87,6 +87,7 @@ browserTest(
     await startedOrderOn(page, browser.server);
     await button(page, 'Complete').click();
     await signaturePad(page).waitFor();
+    await page.getByLabel('Name of the signer').tap();
     const height = 420;
     await page.setViewportSize({ width: 390, height });
 

@@ -90,6 +90,7 @@ const doTheWork = async (page, link) => {
   await tab(page, 'Services').click();
   await addTile(page, 'Annual service').click();
   await tab(page, 'Travel').click();
+  await button(page, 'Enter km').click();
   await fillIn(page, { Distance: '40' });
   await button(page, 'Add trip').click();
   await runningTotal(page, '€132.00');

@@ -8,6 +8,10 @@ export const withUnit = (quantity, unit, format) =>
 
 export const lineUnit = (kind, line) => (kind === 'travel' ? 'km' : line.unit);
 
+/** "€15.00 / pc" */
+export const unitPrice = (price, unit, format) =>
+  [format.rate(price), unit].filter(Boolean).join(' / ');
+
 /** "2 pc × €15.00" */
 export const lineArithmetic = (kind, line, format) => {
   const { quantity, price } = LINE_FIELDS[kind];

@@ -7,13 +7,12 @@ import { withUnit } from './lineText';
  * counts a quantity that is about to be added.
  */
 export const shortageText = (item, parts, { t, format, extra = 0 }) => {
-  const inStock = withUnit(item.qty, item.unit, format);
   if (
     Big(demandByItem(parts).get(item.id) ?? 0)
       .plus(extra)
       .gt(item.qty)
   ) {
-    return t('work.parts.short', { inStock });
+    return t('work.parts.short', { inStock: withUnit(item.qty, item.unit, format) });
   }
-  return Big(item.available).lt(extra) ? t('work.parts.reserved', { inStock }) : undefined;
+  return Big(item.available).lt(extra) ? t('work.parts.reserved') : undefined;
 };

@@ -19,6 +19,7 @@ test('Totals: two parts at 15.00, a service at 60.00 and 40 km come to 132.00', 
   await openTab('Services');
   await tap(/^Add Annual service,/);
   await openTab('Travel');
+  await tap('Enter km');
   fireEvent.changeText(await screen.findByLabelText('Distance'), '40');
   await tap('Add trip');
   await expectRunningTotal('€132.00');

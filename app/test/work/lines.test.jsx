@@ -36,6 +36,7 @@ test('a distance ten times the usual is queried before it counts', async () => {
   await openOrder(firm.technician, await startedOrder(firm));
   await openTab('Travel');
 
+  await tap('Enter km');
   fireEvent.changeText(await screen.findByLabelText('Distance'), '405');
   await tap('Add trip');
   await screen.findByText(/^Is 405\skm right\?$/);

@@ -9,8 +9,8 @@ import Form from '../molecules/form/Form';
 import FormSubmit from '../molecules/form/FormSubmit';
 import QuantityField from './QuantityField';
 
-/** Corrects a line's quantity, or cancels the line. */
-const LineDialog = ({ kind, line, onSave, onCancelLine, onClose }) => {
+/** Takes a line's quantity. Given `onCancelLine`, it can cancel the line instead. */
+const LineDialog = ({ kind, line, saveLabel, onSave, onCancelLine, onClose }) => {
   const { t } = useTranslation();
   const { quantity, price } = LINE_FIELDS[kind];
   const save = async (value) => {
@@ -25,21 +25,17 @@ const LineDialog = ({ kind, line, onSave, onCancelLine, onClose }) => {
         onSubmit={save}
         guard={false}
       >
-        <QuantityField
-          kind={kind}
-          unit={lineUnit(kind, line)}
-          price={line[price]}
-          autoFocus
-          selectTextOnFocus
-        />
-        <Button
-          kind="outlined"
-          icon="close"
-          label={t('work.lines.cancel')}
-          onPress={onCancelLine}
-        />
+        <QuantityField kind={kind} unit={lineUnit(kind, line)} price={line[price]} />
+        {onCancelLine && (
+          <Button
+            kind="outlined"
+            icon="close"
+            label={t('work.lines.cancel')}
+            onPress={onCancelLine}
+          />
+        )}
         <DialogActions cancelLabel={t('common.back')} onCancel={onClose}>
-          <FormSubmit quiet />
+          <FormSubmit quiet label={saveLabel} />
         </DialogActions>
       </Form>
     </Dialog>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LINE_FIELDS } from '../../../../domain/lines.js';
 import { useFormat } from '../../context/formatContext';
-import { lineArithmetic, lineName, withUnit } from '../../helpers/lineText';
+import { lineArithmetic, lineName, unitPrice, withUnit } from '../../helpers/lineText';
 import layoutStyles from '../../styles/layoutStyles';
 import theme from '../../themes/theme';
 import Flag from '../atoms/Flag';
@@ -32,7 +32,9 @@ const LineRow = ({ kind, line, warning, showsSync, onEdit, onStep }) => {
       <View style={layoutStyles.wrap}>
         <View style={styles.facts}>
           <Text variant="small" color="muted">
-            {lineArithmetic(kind, line, format)}
+            {onStep
+              ? unitPrice(line.unit_price, line.unit, format)
+              : lineArithmetic(kind, line, format)}
           </Text>
           {showsSync && (
             <Flag {...SYNC_FLAGS[line.syncState]} label={t(`work.lines.${line.syncState}`)} />

@@ -5,17 +5,16 @@ import { lineChangeSchemas } from '../../../../domain/schemas/orders.js';
 import { lineAmount } from '../../../../domain/totals.js';
 import { useFormat } from '../../context/formatContext';
 import { readFormValues } from '../../helpers/formValues';
-import { withUnit } from '../../helpers/lineText';
+import { unitPrice, withUnit } from '../../helpers/lineText';
 import FormText from '../molecules/form/FormText';
 
 /** A line's quantity or distance, with what it comes to as it is typed. */
-const QuantityField = ({ kind, unit, price, ...props }) => {
+const QuantityField = ({ kind, unit, price }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { values, submitForm } = useFormikContext();
   const name = LINE_FIELDS[kind].quantity;
   const quantity = readFormValues(lineChangeSchemas[kind], values).value?.[name];
-  const unitPrice = format.rate(price);
   return (
     <FormText
       name={name}
@@ -23,11 +22,12 @@ const QuantityField = ({ kind, unit, price, ...props }) => {
       suffix={unit}
       hint={
         quantity
-          ? `${withUnit(quantity, unit, format)} × ${unitPrice} = ${format.money(lineAmount(quantity, price))}`
-          : [unitPrice, unit].filter(Boolean).join(' / ')
+          ? `${withUnit(quantity, unit, format)} × ${format.rate(price)} = ${format.money(lineAmount(quantity, price))}`
+          : unitPrice(price, unit, format)
       }
       onSubmitEditing={() => submitForm()}
-      {...props}
+      autoFocus
+      selectTextOnFocus
     />
   );
 };

@@ -19,7 +19,13 @@ const CustomerCopy = ({ order, onSaveNote }) => {
   const { customer, device } = order;
   return (
     <View style={styles.card}>
-      <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        persistentScrollbar
+        nestedScrollEnabled
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
         <View>
           <Text bold>{customer.name}</Text>
           <Text variant="small" color="muted">
@@ -37,8 +43,8 @@ const CustomerCopy = ({ order, onSaveNote }) => {
           />
         )}
       </ScrollView>
-      <View accessible style={[layoutStyles.spread, styles.total]}>
-        <View style={layoutStyles.shrink}>
+      <View accessible style={[layoutStyles.row, styles.total]}>
+        <View style={layoutStyles.fill}>
           <Text bold color="onDark" maxFontSizeMultiplier={1.3}>
             {t('work.totals.total')}
           </Text>
@@ -63,12 +69,13 @@ const { colors, space } = theme;
 
 const styles = StyleSheet.create({
   card: {
-    flex: 1,
+    flexGrow: 1,
     overflow: 'hidden',
     borderRadius: theme.radius.md,
     backgroundColor: colors.surface,
     boxShadow: theme.shadow,
   },
+  scroller: { flexGrow: 1, height: theme.touch * 2 },
   content: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   total: {
     paddingHorizontal: space.lg,

@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isOpen } from '../../../../../domain/orderStatus.js';
 import { signatureCovers } from '../../../../../domain/signature.js';
 import Button from '../../../components/atoms/Button';
@@ -39,13 +40,20 @@ const useInk = (order) => {
   return { ink, onChange, error: problem() };
 };
 
-/** What the customer reads, the name field, the pad and its two buttons. Only the first scrolls. */
+/** What the customer reads, the name field, the pad and its two buttons. The pad never scrolls. */
 const SigningSheet = ({ order, padRef, onSaveNote }) => {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const { values, setFieldValue, isSubmitting, status } = useFormikContext();
+  const { values, setFieldValue, isSubmitting, status, submitCount } = useFormikContext();
   const pad = useInk(order);
+  const reading = useRef(null);
+  const [isTyping, setTyping] = useState(false);
   const isSideBySide = width > height && height < SIDE_BY_SIDE_UNDER;
+
+  // Where room is short, the name field follows the keyboard or its error into sight.
+  const showName = () => {
+    if (isTyping || submitCount > 0) reading.current.scrollToEnd({ animated: false });
+  };
 
   if (order.status !== 'in_progress' && !isSubmitting && !status?.isSaved) {
     const reason = isOpen(order) ? 'order_not_started' : 'order_closed';
@@ -54,7 +62,14 @@ const SigningSheet = ({ order, padRef, onSaveNote }) => {
 
   return (
     <View style={[styles.sheet, isSideBySide ? styles.sideBySide : layoutStyles.column]}>
-      <View style={styles.reading}>
+      <ScrollView
+        ref={reading}
+        keyboardShouldPersistTaps="handled"
+        onLayout={showName}
+        onContentSizeChange={showName}
+        style={styles.reading}
+        contentContainerStyle={styles.readingContent}
+      >
         <CustomerCopy order={order} onSaveNote={pad.ink ? undefined : onSaveNote} />
         <View>
           <FormText
@@ -64,6 +79,8 @@ const SigningSheet = ({ order, padRef, onSaveNote }) => {
             autoComplete="off"
             autoCorrect={false}
             enterKeyHint="done"
+            onFocus={() => setTyping(true)}
+            onBlur={() => setTyping(false)}
           />
           {values.signer_name === '' && (
             <Button
@@ -75,7 +92,7 @@ const SigningSheet = ({ order, padRef, onSaveNote }) => {
             />
           )}
         </View>
-      </View>
+      </ScrollView>
       <View style={[styles.signing, isSideBySide && styles.signingBeside]}>
         <SignaturePad
           ref={padRef}
@@ -108,7 +125,9 @@ const { space, touch } = theme;
 const styles = StyleSheet.create({
   sheet: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   sideBySide: { flexDirection: 'row', gap: space.lg },
-  reading: { flex: 2, gap: space.md, minHeight: touch * 2 },
+  // Wider than its content, which leaves room for the card's shadow.
+  reading: { flex: 2, minHeight: touch * 2.5, margin: -space.md },
+  readingContent: { flexGrow: 1, gap: space.md, padding: space.md },
   offer: { alignSelf: 'flex-start', marginLeft: -space.md, marginBottom: -space.md },
   signing: { flexShrink: 1, gap: space.md },
   signingBeside: { flex: 3 },

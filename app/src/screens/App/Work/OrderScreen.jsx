@@ -17,7 +17,6 @@ import theme from '../../../themes/theme';
 import JobDetails from './details/JobDetails';
 import { OrderContext } from './orderContext';
 import OrderDialogs from './OrderDialogs';
-import StatusStrip from './StatusStrip';
 
 const SIDE_PANEL_FROM = 1180;
 
@@ -66,10 +65,7 @@ const OrderScreen = ({ id, children }) => {
         hasTabBar
       >
         <View style={styles.columns}>
-          <View style={layoutStyles.fill}>
-            <StatusStrip order={order} />
-            {children}
-          </View>
+          <View style={layoutStyles.fill}>{children}</View>
           {hasSidePanel && (
             <View style={styles.sidePanel}>
               <ScrollBody>

@@ -10,28 +10,24 @@ import layoutStyles from '../../../styles/layoutStyles';
 import orderColors from '../../../styles/orderColors';
 import theme from '../../../themes/theme';
 
-/** Stays in sight above every tab, in the colours of the order's card. */
+/** Heads every tab, in the colours of the order's card. */
 const StatusStrip = ({ order }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { tint, ink } = orderColors(order, format.today());
   const isSigned = order.finish && order.finish.state !== 'outdated';
   return (
-    <View style={[styles.strip, { backgroundColor: tint }]}>
-      <View style={[layoutStyles.column, layoutStyles.wrap, styles.content]}>
-        <StatusChip status={order.status} />
-        <OrderFlags order={order} />
-        {isSigned && (
-          <Flag icon="draw" color="warning" label={t('work.finish.signedNotFinished')} />
-        )}
-        {!isSigned && (isOpen(order) || order.completed_at) && (
-          <Text variant="small" color={ink} style={styles.date}>
-            {isOpen(order)
-              ? t('common.due', { date: format.nearDate(order.due_date) })
-              : format.instant(order.completed_at)}
-          </Text>
-        )}
-      </View>
+    <View style={[layoutStyles.wrap, styles.strip, { backgroundColor: tint }]}>
+      <StatusChip status={order.status} />
+      <OrderFlags order={order} />
+      {isSigned && <Flag icon="draw" color="warning" label={t('work.finish.signedNotFinished')} />}
+      {!isSigned && (isOpen(order) || order.completed_at) && (
+        <Text variant="small" color={ink} style={styles.date}>
+          {isOpen(order)
+            ? t('common.due', { date: format.nearDate(order.due_date) })
+            : format.instant(order.completed_at)}
+        </Text>
+      )}
     </View>
   );
 };
@@ -39,8 +35,15 @@ const StatusStrip = ({ order }) => {
 const { colors, space } = theme;
 
 const styles = StyleSheet.create({
-  strip: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  content: { rowGap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  strip: {
+    rowGap: space.xs,
+    marginHorizontal: -space.lg,
+    marginTop: -space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   date: { marginLeft: 'auto' },
 });
 

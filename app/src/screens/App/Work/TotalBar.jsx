@@ -57,7 +57,7 @@ const TotalBar = () => {
   const nextStep = useNextStep();
   return (
     <View style={styles.ground}>
-      <View style={[layoutStyles.column, layoutStyles.wrap, styles.bar]}>
+      <View style={[layoutStyles.column, layoutStyles.row, styles.bar]}>
         <View accessible aria-live="polite" testID="running-total" style={styles.total}>
           <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
             {t(order.is_warranty ? 'work.totals.underWarranty' : 'work.totals.withVat')}
@@ -76,9 +76,9 @@ const { colors, space } = theme;
 
 const styles = StyleSheet.create({
   ground: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
-  bar: { justifyContent: 'space-between', paddingHorizontal: space.lg, paddingVertical: space.sm },
+  bar: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   total: { flexGrow: 1 },
-  step: { minWidth: '45%', minHeight: theme.touch + space.xs },
+  step: { flexShrink: 1, minWidth: '45%', minHeight: theme.touch + space.xs },
 });
 
 export default TotalBar;

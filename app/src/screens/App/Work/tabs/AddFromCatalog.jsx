@@ -34,8 +34,11 @@ const AddFromCatalog = ({ kind, useCatalog, availability, warningOnAdding }) => 
 
   const add = (item) => {
     const warning = warningOnAdding?.(item);
-    const added = t('work.lines.added', { name: item.name });
-    offerUndo(addOne(kind, item), warning ? `${added}. ${warning}` : added, warning && 'warning');
+    const text = t(`work.lines.${warning ? 'addedWithWarning' : 'added'}`, {
+      name: item.name,
+      warning,
+    });
+    offerUndo(addOne(kind, item), text, warning && 'warning');
   };
 
   return (

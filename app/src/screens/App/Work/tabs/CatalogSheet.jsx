@@ -7,12 +7,13 @@ import Text from '../../../../components/atoms/Text';
 import ListRow from '../../../../components/molecules/ListRow';
 import PickerSheet from '../../../../components/organisms/PickerSheet';
 import { useFormat } from '../../../../context/formatContext';
+import { unitPrice } from '../../../../helpers/lineText';
 import layoutStyles from '../../../../styles/layoutStyles';
 
 /** Searches the warehouse or the price list on the device. Before a search, the most used come first. */
 const CatalogSheet = ({ kind, useCatalog, availability, countOf, onPick, onClose }) => {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const format = useFormat();
   const [query, setQuery] = useState('');
   const { items, mostUsed, loading, error } = useCatalog({ query });
   const listed = useMemo(
@@ -23,11 +24,10 @@ const CatalogSheet = ({ kind, useCatalog, availability, countOf, onPick, onClose
   const renderItem = (item) => {
     const stock = availability?.(item);
     const count = countOf(item);
-    const price = item.unit ? `${money(item.price)} / ${item.unit}` : money(item.price);
     return (
       <ListRow
         title={item.name}
-        subtitle={[item.sku, price].filter(Boolean).join(' · ')}
+        subtitle={[item.sku, unitPrice(item.price, item.unit, format)].filter(Boolean).join(' · ')}
         onPress={() => onPick(item)}
         right={
           <View style={layoutStyles.row}>

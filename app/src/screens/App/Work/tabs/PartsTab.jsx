@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../../../../../domain/orderStatus.js';
 import { isProvider, mayDrawParts } from '../../../../../../domain/roles.js';
-import ScrollBody from '../../../../components/molecules/ScrollBody';
 import TitledNotice from '../../../../components/molecules/TitledNotice';
 import { useFormat } from '../../../../context/formatContext';
 import { withUnit } from '../../../../helpers/lineText';
@@ -9,7 +8,7 @@ import { shortageText } from '../../../../helpers/shortage';
 import useStock from '../../../../hooks/useStock';
 import JobCard from '../details/JobCard';
 import { useOrderContext } from '../orderContext';
-import OrderNotices from '../OrderNotices';
+import TabBody from './TabBody';
 import AddFromCatalog from './AddFromCatalog';
 import OrderLines from './OrderLines';
 
@@ -35,8 +34,7 @@ const PartsTab = () => {
       : { text: t('work.parts.noneAvailable'), isShort: true };
 
   return (
-    <ScrollBody>
-      <OrderNotices />
+    <TabBody>
       {!hasSidePanel && <JobCard />}
       {mayAdd && (
         <AddFromCatalog
@@ -56,7 +54,7 @@ const PartsTab = () => {
       {(mayAdd || !isProvider(user) || order.lines.parts.length > 0) && (
         <OrderLines kind="parts" readOnly={!mayAdd} warningFor={(line) => shortage(line.item_id)} />
       )}
-    </ScrollBody>
+    </TabBody>
   );
 };
 

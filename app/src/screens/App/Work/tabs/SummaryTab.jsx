@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../../../../../domain/orderStatus.js';
 import Button from '../../../../components/atoms/Button';
 import Text from '../../../../components/atoms/Text';
-import ScrollBody from '../../../../components/molecules/ScrollBody';
 import Section from '../../../../components/molecules/Section';
 import OrderStatement from '../../../../components/organisms/OrderStatement';
 import AssignmentSection from '../details/AssignmentSection';
 import JobDetails from '../details/JobDetails';
 import { useOrderContext } from '../orderContext';
-import OrderNotices from '../OrderNotices';
+import TabBody from './TabBody';
 
 const WorkNoteSection = () => {
   const { t } = useTranslation();
@@ -29,8 +28,7 @@ const SummaryTab = () => {
   const { t } = useTranslation();
   const { order, manager, hasSidePanel, openDialog } = useOrderContext();
   return (
-    <ScrollBody>
-      <OrderNotices />
+    <TabBody>
       {manager && <AssignmentSection />}
       <WorkNoteSection />
       <Section icon="calculator" title={t('work.totals.title')}>
@@ -53,7 +51,7 @@ const SummaryTab = () => {
         />
       )}
       {!hasSidePanel && <JobDetails />}
-    </ScrollBody>
+    </TabBody>
   );
 };
 

@@ -1,33 +1,27 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { isOpen } from '../../../../../../domain/orderStatus.js';
-import { lineChangeSchemas } from '../../../../../../domain/schemas/orders.js';
 import { lineAmount } from '../../../../../../domain/totals.js';
 import { isUnusualDistance } from '../../../../../../domain/travel.js';
+import Button from '../../../../components/atoms/Button';
 import AddTile from '../../../../components/molecules/AddTile';
 import ConfirmDialog from '../../../../components/molecules/ConfirmDialog';
-import Form from '../../../../components/molecules/form/Form';
-import FormSubmit from '../../../../components/molecules/form/FormSubmit';
-import ScrollBody from '../../../../components/molecules/ScrollBody';
-import Section from '../../../../components/molecules/Section';
-import QuantityField from '../../../../components/organisms/QuantityField';
+import LineDialog from '../../../../components/organisms/LineDialog';
 import { useFormat } from '../../../../context/formatContext';
 import { withUnit } from '../../../../helpers/lineText';
 import { unwrap } from '../../../../helpers/unwrap';
 import useSession from '../../../../hooks/useSession';
 import { useOrderContext } from '../orderContext';
-import OrderNotices from '../OrderNotices';
+import TabBody from './TabBody';
 import OrderLines from './OrderLines';
 import { offerUndo } from './undoToast';
-
-const BLANK = { km: '' };
 
 const TravelTab = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const rate = useSession().company?.km_rate ?? '0';
   const { order, addLine } = useOrderContext();
+  const [isTyping, setTyping] = useState(false);
   const [queried, setQueried] = useState(null);
   const distance = (km) => withUnit(km, 'km', format);
   const lastKm = order.last_km;
@@ -38,16 +32,8 @@ const TravelTab = () => {
   const checkDistance = (km, save) =>
     isUnusualDistance(km, lastKm) ? setQueried({ km, save }) : save();
 
-  const submit = ({ km }, form) =>
-    checkDistance(km, async () => {
-      await unwrap(addTrip(km));
-      Keyboard.dismiss();
-      form.resetForm();
-    });
-
   return (
-    <ScrollBody>
-      <OrderNotices />
+    <TabBody>
       {isOpen(order) && lastKm && (
         <AddTile
           title={t('work.travel.asLastVisit', { distance: distance(lastKm) })}
@@ -57,17 +43,21 @@ const TravelTab = () => {
         />
       )}
       {isOpen(order) && (
-        <Section icon="map-marker-distance" title={t('work.travel.newTrip')}>
-          <Form
-            schema={lineChangeSchemas.travel}
-            initialValues={BLANK}
-            onSubmit={submit}
-            guard={false}
-          >
-            <QuantityField kind="travel" unit="km" price={rate} />
-            <FormSubmit quiet kind="outlined" icon="plus" label={t('work.travel.add')} />
-          </Form>
-        </Section>
+        <Button
+          kind="outlined"
+          icon="map-marker-distance"
+          label={t('work.travel.newTrip')}
+          onPress={() => setTyping(true)}
+        />
+      )}
+      {isTyping && (
+        <LineDialog
+          kind="travel"
+          line={{ km: '', rate }}
+          saveLabel={t('work.travel.add')}
+          onSave={(km) => checkDistance(km, () => unwrap(addTrip(km)))}
+          onClose={() => setTyping(false)}
+        />
       )}
       <OrderLines kind="travel" readOnly={!isOpen(order)} checkQuantity={checkDistance} />
       {queried && (
@@ -84,7 +74,7 @@ const TravelTab = () => {
           onClose={() => setQueried(null)}
         />
       )}
-    </ScrollBody>
+    </TabBody>
   );
 };
 
