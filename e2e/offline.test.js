@@ -68,6 +68,7 @@ browserTest(
     await tab(page, 'Services').click();
     await addTile(page, 'Annual service').click();
     await tab(page, 'Travel').click();
+    await button(page, 'Enter km').click();
     await page.getByLabel('Distance').fill('40');
     await button(page, 'Add trip').click();
     await runningTotal(page, '€132.00');

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openOrder, startedOrder, tap } from '../support/orderScreen';
+import { openOrder, startedOrder } from '../support/orderScreen';
 import { drawOnPad } from '../support/signing';
 import { withStandIn } from '../support/standIn';
+import { tap } from '../support/user';
 
 const standIn = withStandIn();
 

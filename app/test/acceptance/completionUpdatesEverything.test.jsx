@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openOrder, startedOrder, tap } from '../support/orderScreen';
+import { openOrder, startedOrder } from '../support/orderScreen';
 import { renderApp } from '../support/renderApp';
 import { completeWithSignature } from '../support/signing';
 import { withStandIn } from '../support/standIn';
+import { openFromMenu, tap } from '../support/user';
 
 const standIn = withStandIn();
-
-const openFromMenu = async (name) => {
-  await tap('Open menu');
-  await tap(name, 'link');
-};
 
 test('Completion updates everything: stock, the dashboard and the device’s history', async () => {
   const firm = await standIn.newFirm();

@@ -48,6 +48,7 @@ test('Offline work: a whole job signed offline outlives a restart, and finishes 
   await openTab('Services');
   await tap(/^Add Annual service,/);
   await openTab('Travel');
+  await tap('Enter km');
   fireEvent.changeText(await screen.findByLabelText('Distance'), '40');
   await tap('Add trip');
   await expectRunningTotal('€132.00');

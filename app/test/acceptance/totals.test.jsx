@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { expectRunningTotal, openOrder, openTab, tap } from '../support/orderScreen';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { expectRunningTotal, openOrder, openTab } from '../support/orderScreen';
 import { withStandIn } from '../support/standIn';
+import { fillIn, tap } from '../support/user';
 
 const standIn = withStandIn();
 
@@ -20,7 +21,7 @@ test('Totals: two parts at 15.00, a service at 60.00 and 40 km come to 132.00', 
   await tap(/^Add Annual service,/);
   await openTab('Travel');
   await tap('Enter km');
-  fireEvent.changeText(await screen.findByLabelText('Distance'), '40');
+  await fillIn({ Distance: '40' });
   await tap('Add trip');
   await expectRunningTotal('€132.00');
 

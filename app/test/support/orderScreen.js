@@ -1,8 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
-
-export const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+import { tap } from './user';
 
 export const openTab = (name) => tap(new RegExp(`^${name}`), 'tab');
 

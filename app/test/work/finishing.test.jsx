@@ -2,10 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { openOrder, startedOrder, tap } from '../support/orderScreen';
+import { openOrder, startedOrder } from '../support/orderScreen';
 import { goOffline, goOnline, restartApp } from '../support/renderApp';
 import { completeWithSignature, drawOnPad } from '../support/signing';
 import { withStandIn } from '../support/standIn';
+import { openFromMenu, tap } from '../support/user';
 
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
 
@@ -49,8 +50,7 @@ test('without a share sheet the record is saved in the app, and opens again with
 
   await goOffline();
   await restartApp();
-  await tap('Open menu');
-  await tap('Settings', 'link');
+  await openFromMenu('Settings');
   await tap(/^Saved documents/);
   await tap(new RegExp(`^service-record-${order.number}`));
   expect(await screen.findByLabelText('Saved document')).toBeOnTheScreen();

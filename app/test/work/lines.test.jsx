@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { expectRunningTotal, openOrder, openTab, startedOrder, tap } from '../support/orderScreen';
+import { expectRunningTotal, openOrder, openTab, startedOrder } from '../support/orderScreen';
 import { goOffline, goOnline } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
+import { fillIn, tap } from '../support/user';
 
 const standIn = withStandIn();
 
@@ -14,7 +15,7 @@ test('a part is found by its SKU, waits for a signal, and is cancelled and broug
   await goOffline();
 
   await tap('Find a part');
-  fireEvent.changeText(await screen.findByLabelText('Search by name or SKU'), 'fs100');
+  await fillIn({ 'Search by name or SKU': 'fs100' });
   expect(screen.getAllByText(/available$/)).toHaveLength(1);
   fireEvent.press(screen.getByText(/^7\spcs available$/));
   await expectRunningTotal('€12.00');
@@ -37,7 +38,7 @@ test('a distance ten times the usual is queried before it counts', async () => {
   await openTab('Travel');
 
   await tap('Enter km');
-  fireEvent.changeText(await screen.findByLabelText('Distance'), '405');
+  await fillIn({ Distance: '405' });
   await tap('Add trip');
   await screen.findByText(/^Is 405\skm right\?$/);
   await expectRunningTotal('€0.00');
@@ -71,7 +72,7 @@ test('a warranty order says why its total is 0, and takes a work note and a hold
   expect(await screen.findByText(/^This is a warranty order/)).toBeVisible();
 
   await tap('Add a work note');
-  fireEvent.changeText(await screen.findByLabelText('What was done'), 'Replaced the gasket');
+  await fillIn({ 'What was done': 'Replaced the gasket' });
   await tap('Save');
   await screen.findByRole('button', { name: 'Edit the work note' });
   await tap('Put on hold');

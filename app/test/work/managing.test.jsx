@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openOrder, openTab, startedOrder, tap } from '../support/orderScreen';
+import { openOrder, openTab, startedOrder } from '../support/orderScreen';
 import { withStandIn } from '../support/standIn';
+import { fillIn, tap } from '../support/user';
 
 const standIn = withStandIn();
 
@@ -41,7 +42,7 @@ test('cancelling takes a reason, and leaves the order read-only', async () => {
   await openOrder(firm.manager, order);
 
   await tap('Cancel order');
-  fireEvent.changeText(await screen.findByLabelText('Reason'), 'The boiler was replaced');
+  await fillIn({ Reason: 'The boiler was replaced' });
   fireEvent.press(screen.getAllByRole('button', { name: 'Cancel order' }).at(-1));
   await screen.findByText('Order cancelled: The boiler was replaced');
 
