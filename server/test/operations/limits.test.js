@@ -53,8 +53,7 @@ test('past each limit comes a clear refusal, with the heap capped', async (t) =>
   await t.test('pixels', async () => {
     const create = { width: 8000, height: 8000, channels: 3, background: 'white' };
     const png = await sharp({ create }).png().toBuffer();
-    const { status, body } = await technician.call('PUT', `${path}/signature`, png);
-    assert.ok([400, 413].includes(status), body.message);
+    assertRefused(await technician.call('PUT', `${path}/signature`, png), 413, /4 megapixels/);
   });
 
   await t.test('lines on an order', async () => {

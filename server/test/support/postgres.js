@@ -10,7 +10,7 @@ import { findProgram, freePort, skipWithout } from './programs.js';
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
 /** The folder that holds PostgreSQL's server programs, if this machine has them. */
-export const findPostgres = () => {
+const findPostgres = () => {
   if (process.env.POSTGRES_BIN) return process.env.POSTGRES_BIN;
   const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
   const newestFirst = versions.sort((a, b) => b - a).map((v) => join(DEBIAN_VERSIONS, v, 'bin'));
