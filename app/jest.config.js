@@ -14,7 +14,7 @@ const project = (displayName, platform, options) => {
     moduleNameMapper: {
       // axios's Node build, which reaches the stand-in server over a real socket.
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
-      '^(yup|big\\.js|@date-fns/tz)$': '<rootDir>/node_modules/$1',
+      '^(yup|big\\.js)$': '<rootDir>/node_modules/$1',
       '^@noble/(.*)$': '<rootDir>/node_modules/@noble/$1',
       '\\.(wasm|html)$': '<rootDir>/test/support/mocks/asset.js',
     },

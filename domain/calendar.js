@@ -1,5 +1,3 @@
-import { tzOffset } from '@date-fns/tz';
-
 // Calendar dates are `YYYY-MM-DD` text. The arithmetic runs in UTC, so no time zone can shift one.
 
 export const DAY_MS = 86_400_000;
@@ -21,20 +19,29 @@ export const isTimeZone = (name) => {
 
 const MINUTE_MS = 60_000;
 
-// Looking an offset up is slow, and most calls ask for the same zone and minute as the last did.
-let known = {};
-const offsetMinutes = (timeZone, minute) => {
-  if (known.timeZone !== timeZone || known.minute !== minute) {
-    known = { timeZone, minute, offset: tzOffset(timeZone, new Date(minute * MINUTE_MS)) };
+const clocks = new Map();
+
+// Reads the clock's own digits, because a phone's engine does not reliably name a zone's offset.
+const readClock = (timeZone, epochMs) => {
+  if (!clocks.has(timeZone)) {
+    const twoDigits = { month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
+    const options = { timeZone, hourCycle: 'h23', year: 'numeric', ...twoDigits };
+    clocks.set(timeZone, new Intl.DateTimeFormat('en-GB', options));
   }
-  return known.offset;
+  const [day, month, year, hour, minute] = clocks.get(timeZone).format(epochMs).match(/\d+/g);
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 };
+
+// Reading a clock is slow, and most calls ask for the same zone and minute as the last did.
+let known = {};
 
 /** The `date` and the `HH:MM` `time` that a clock in the time zone shows at an instant. */
 export const wallClock = (timeZone, instant = Date.now()) => {
   const minute = Math.floor(new Date(instant).getTime() / MINUTE_MS);
-  const shifted = new Date((minute + offsetMinutes(timeZone, minute)) * MINUTE_MS).toISOString();
-  return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
+  if (known.timeZone !== timeZone || known.minute !== minute) {
+    known = { timeZone, minute, clock: readClock(timeZone, minute * MINUTE_MS) };
+  }
+  return known.clock;
 };
 
 export const todayIn = (timeZone) => wallClock(timeZone).date;
