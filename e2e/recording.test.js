@@ -12,6 +12,7 @@ import {
 } from './support/orderScreen.js';
 import { signIn } from './support/signIn.js';
 import { drawSignature, shownPdf } from './support/signing.js';
+import { countTaps } from './support/taps.js';
 
 const typeQuantity = async (page, name, typed) => {
   await page.getByRole('button', { name: `change quantity: ${name}` }).click();
@@ -43,10 +44,7 @@ browserTest('a routine job takes at most 11 taps besides the signature', async (
 
   const page = await browser.openPage('phone');
   await signIn(page, technician);
-  await page.evaluate(() => {
-    window.taps = 0;
-    addEventListener('touchstart', () => (window.taps += 1), { capture: true });
-  });
+  const taps = await countTaps(page);
   await page.getByText(order.number).tap();
   await button(page, 'Start').tap();
   await addTile(page, 'Burner gasket').tap();
@@ -61,7 +59,7 @@ browserTest('a routine job takes at most 11 taps besides the signature', async (
   await button(page, 'Confirm').tap();
 
   await shownPdf(page).getByText('132.00').waitFor();
-  assert.equal(await page.evaluate(() => window.taps), 11);
+  assert.equal(await taps(), 11);
   const { status, total } = await technician.get(`/orders/${order.id}`);
   assert.deepEqual({ status, total }, { status: 'completed', total: '132.00' });
 });

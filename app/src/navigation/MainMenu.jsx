@@ -22,6 +22,7 @@ const MenuItem = ({ label, icon, count, isCurrent, onPress }) => (
     role="link"
     label={label}
     aria-current={isCurrent ? 'page' : undefined}
+    accessibilityState={{ selected: isCurrent }}
     onPress={onPress}
     style={[styles.item, isCurrent && styles.current]}
   >
@@ -58,45 +59,41 @@ const MainMenu = ({ state, navigation, staysOpen }) => {
   };
 
   return (
-    <SafeAreaView
-      role="navigation"
-      aria-hidden={isHidden}
-      inert={isHidden}
-      edges={['top', 'left', 'bottom']}
-      style={layoutStyles.fill}
-    >
-      <ScrollView contentContainerStyle={styles.menu}>
-        <View style={styles.block}>
-          <Logo size={40} />
-          <Text bold color="onDark" numberOfLines={2} style={layoutStyles.fill}>
-            {company.name}
-          </Text>
-        </View>
-        <View style={layoutStyles.fill}>
-          {entries.map(({ name, icon }) => (
-            <MenuItem
-              key={name}
-              label={t(`common.screens.${name}`)}
-              icon={icon}
-              count={name === ROUTES.NeedsAttention ? attentionCount : 0}
-              isCurrent={name === current.name}
-              onPress={() => open(name)}
-            />
-          ))}
-        </View>
-        <View style={[styles.block, styles.person]}>
-          <Icon name="account-circle" size={32} color="onDarkMuted" />
-          <View style={layoutStyles.fill}>
-            <Text variant="small" bold color="onDark" numberOfLines={1}>
-              {user.name}
-            </Text>
-            <Text variant="caption" color="onDarkMuted">
-              {t(`common.role.${user.role}`)}
+    <View role="navigation" aria-hidden={isHidden} inert={isHidden} style={layoutStyles.fill}>
+      <SafeAreaView edges={['top', 'left', 'bottom']} style={layoutStyles.fill}>
+        <ScrollView contentContainerStyle={styles.menu}>
+          <View style={styles.block}>
+            <Logo size={40} />
+            <Text bold color="onDark" numberOfLines={2} style={layoutStyles.fill}>
+              {company.name}
             </Text>
           </View>
-        </View>
-      </ScrollView>
-    </SafeAreaView>
+          <View style={layoutStyles.fill}>
+            {entries.map(({ name, icon }) => (
+              <MenuItem
+                key={name}
+                label={t(`common.screens.${name}`)}
+                icon={icon}
+                count={name === ROUTES.NeedsAttention ? attentionCount : 0}
+                isCurrent={name === current.name}
+                onPress={() => open(name)}
+              />
+            ))}
+          </View>
+          <View style={[styles.block, styles.person]}>
+            <Icon name="account-circle" size={32} color="onDarkMuted" />
+            <View style={layoutStyles.fill}>
+              <Text variant="small" bold color="onDark" numberOfLines={1}>
+                {user.name}
+              </Text>
+              <Text variant="caption" color="onDarkMuted">
+                {t(`common.role.${user.role}`)}
+              </Text>
+            </View>
+          </View>
+        </ScrollView>
+      </SafeAreaView>
+    </View>
   );
 };
 

@@ -11,6 +11,7 @@ const fieldStyles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: theme.radius.md,
+    outlineColor: colors.primary,
     backgroundColor: colors.surface,
   },
   text: { color: colors.text, fontFamily: theme.fonts.regular, fontSize: theme.type.body },

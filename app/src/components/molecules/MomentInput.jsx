@@ -3,7 +3,7 @@ import { format as writeMoment } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { useFormat } from '../../context/formatContext';
 import Button from '../atoms/Button';
 import Dialog from './Dialog';
@@ -27,7 +27,6 @@ const MomentInput = ({ mode, value, onChange, clearable, ...field }) => {
     onChange(writeMoment(moment, pattern));
   };
   const open = () => {
-    Keyboard.dismiss();
     const start = value ? read(value) : new Date();
     if (Platform.OS === 'ios') return setDraft(start);
     return DateTimePickerAndroid.open({

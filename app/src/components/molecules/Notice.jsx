@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: theme.space.md,
     borderRadius: theme.radius.md,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: theme.space.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: theme.space.md },
 });
 
 export default Notice;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import fieldStyles from '../../styles/fieldStyles';
 import layoutStyles from '../../styles/layoutStyles';
 import theme from '../../themes/theme';
@@ -29,7 +29,10 @@ const PickerButton = ({
       <View style={layoutStyles.row}>
         <Touchable
           label={[`${label}: ${shown}`, detail].filter(Boolean).join(' ')}
-          onPress={onPress}
+          onPress={() => {
+            Keyboard.dismiss();
+            onPress();
+          }}
           style={[fieldStyles.box, styles.button, Boolean(error) && fieldStyles.invalid]}
         >
           <View style={layoutStyles.fill}>

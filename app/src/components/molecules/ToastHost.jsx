@@ -18,7 +18,7 @@ const renderToast = ({ type, text1, isVisible, hide, props: { action } }) =>
   isVisible && (
     <View style={[styles.toast, { backgroundColor: theme.colors[KINDS[type].ground] }]}>
       <Icon name={KINDS[type].icon} size={20} color="onDark" />
-      <Text role="alert" aria-live="polite" color="onDark" style={styles.text}>
+      <Text role="alert" aria-live="polite" variant="small" bold color="onDark" style={styles.text}>
         {text1}
       </Text>
       {action && (
@@ -37,7 +37,7 @@ const renderToast = ({ type, text1, isVisible, hide, props: { action } }) =>
 
 const config = Object.fromEntries(Object.keys(KINDS).map((kind) => [kind, renderToast]));
 
-/** Toasts stand over the toolbar's title, where they hide neither a button nor the keyboard. */
+/** Toasts stand over the toolbar's title, clear of Back, the main action and the keyboard. */
 const ToastHost = () => (
   <Toast config={config} topOffset={useSafeAreaInsets().top + theme.space.xs} />
 );
@@ -49,7 +49,8 @@ const styles = StyleSheet.create({
     gap: theme.space.sm,
     minHeight: theme.touch,
     maxWidth: theme.widths.sheet,
-    marginHorizontal: theme.touch + theme.space.xs,
+    marginLeft: theme.touch + theme.space.xs,
+    marginRight: theme.space.xs,
     paddingHorizontal: theme.space.md,
     borderRadius: theme.radius.md,
     boxShadow: theme.shadow,

@@ -4,6 +4,7 @@ import layoutStyles from '../../styles/layoutStyles';
 import theme from '../../themes/theme';
 import EmptyState from '../molecules/EmptyState';
 import LoadState from '../molecules/LoadState';
+import usePullToRefresh from '../molecules/usePullToRefresh';
 
 // Lists put their newest row first, where it should come into sight.
 const NO_ANCHORING = { disabled: true };
@@ -15,6 +16,7 @@ const NO_ANCHORING = { disabled: true };
 const PagedList = ({ list, renderItem, empty, header, footer, wide, ...props }) => {
   const { items = [], loading, error, refresh, loadMore } = list;
   const column = [layoutStyles.column, wide && layoutStyles.desk];
+  const pull = usePullToRefresh(refresh);
   const isWaiting = loading || error;
   return (
     <FlashList
@@ -28,8 +30,7 @@ const PagedList = ({ list, renderItem, empty, header, footer, wide, ...props }) 
       ListFooterComponent={<View style={[column, styles.end]}>{footer}</View>}
       onEndReached={loadMore && (() => loadMore())}
       onEndReachedThreshold={1}
-      onRefresh={refresh && (() => refresh())}
-      refreshing={false}
+      {...pull}
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
       {...props}

@@ -1,4 +1,5 @@
-import { useContext } from 'react';
+import { useFormikContext } from 'formik';
+import { useContext, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import TextInput from '../TextInput';
 import { SchemaContext, useFormField } from './formContext';
 
@@ -16,11 +17,26 @@ const keyboardFor = (schema, name) => {
   return KEYBOARDS[format ?? type];
 };
 
+/** After a refused submit, the first field at fault takes the focus, which brings it into sight. */
+const useFocusOnFault = (name, input) => {
+  const { errors, status, isSubmitting, submitCount } = useFormikContext();
+  const focusIfFirst = useEffectEvent(() => {
+    if (Object.keys({ ...errors, ...status?.fields })[0] === name) input.current.focus();
+  });
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) focusIfFirst();
+  }, [submitCount, isSubmitting]);
+};
+
 /** A text input whose keyboard suits the schema's field. */
-const FormText = ({ name, ...props }) => {
+const FormText = ({ name, ref, ...props }) => {
   const { value, onChange, error } = useFormField(name);
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current);
+  useFocusOnFault(name, input);
   return (
     <TextInput
+      ref={input}
       {...keyboardFor(useContext(SchemaContext), name)}
       value={String(value ?? '')}
       onChangeText={onChange}

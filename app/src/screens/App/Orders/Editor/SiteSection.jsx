@@ -54,7 +54,7 @@ const SiteSection = ({ order, site: { customer, device }, onChange }) => {
         icon="magnify"
         placeholder={t('orders.editor.findCustomer')}
         text={customer?.name}
-        detail={customer && [customer.address, customer.phone].filter(Boolean).join(' · ')}
+        detail={customer && [customer.address, customer.phone].filter(Boolean).join('\n')}
         error={useFormField('customer_id').error}
         onPress={() => setSheet({ name: 'customers' })}
       />
