@@ -13,13 +13,13 @@ const usePagedList = (request) => {
 
   // While a search loads, the rows of the one before it stay, so the list does not blink.
   const loaded = request?.params.q && query.isFetching ? query.data : query.currentData;
-  const isRefused = query.isError && !isTransient(query.error);
+  const isRefused = Boolean(query.error) && !isTransient(query.error);
   const rows = useMemo(
     () =>
       isRefused ? undefined : (loaded?.pages.flatMap((page) => page.items) ?? lastPage?.items),
     [isRefused, loaded, lastPage],
   );
-  const error = query.isError && !rows ? query.error : null;
+  const error = isRefused || (query.isError && !rows) ? query.error : null;
 
   return {
     items: useMemo(() => rows ?? [], [rows]),

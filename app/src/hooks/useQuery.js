@@ -10,9 +10,9 @@ const useQuery = (request) => {
   const lastAnswer = useSelector((state) => selectLastAnswer(state, request));
   const refresh = useKeptFresh(query);
 
-  const isRefused = query.isError && !isTransient(query.error);
+  const isRefused = Boolean(query.error) && !isTransient(query.error);
   const data = isRefused ? undefined : (query.currentData ?? lastAnswer);
-  const error = query.isError && !data ? query.error : null;
+  const error = isRefused || (query.isError && !data) ? query.error : null;
   return { data, loading: Boolean(request) && !data && !error, error, refresh };
 };
 

@@ -18,7 +18,7 @@ const never = () => new Promise(() => {});
 export const noSignal = () => Promise.reject(new Problem('unreachable'));
 
 /** What outlives the app: AsyncStorage's rows, and the files. */
-export const newDisk = () => ({ rows: new Map(), files: new Map(), isFull: false });
+const newDisk = () => ({ rows: new Map(), files: new Map(), isFull: false });
 
 const storageOn = (disk, io) =>
   createStorage({

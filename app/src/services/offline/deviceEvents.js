@@ -8,9 +8,14 @@ export const isInBackground = () => AppState.currentState === 'background';
 
 /** Calls `onWake` when a network appears or the app comes to the front. Gives a way to stop. */
 export const watchDevice = ({ onWake, onDisconnect }) => {
-  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) =>
-    isConnected === false ? onDisconnect() : onWake(),
-  );
+  let last;
+  // NetInfo also reports at the start, and whenever a detail such as the signal's strength changes.
+  const stopNetInfo = NetInfo.addEventListener((network) => {
+    const isNew = last && (network.isConnected !== last.isConnected || network.type !== last.type);
+    last = network;
+    if (network.isConnected === false) onDisconnect();
+    else if (isNew) onWake();
+  });
   const appState = AppState.addEventListener('change', (state) => state === 'active' && onWake());
   return () => {
     stopNetInfo();

@@ -6,6 +6,7 @@ import { send } from '../send';
 import { selectIsOnline } from '../sync/connectionSlice';
 import { answerKept, answerWithdrawn } from './cacheSlice';
 import { selectOrders } from './orderSelectors';
+import { saveCache } from './saveCache';
 
 const answerKey = ({ url, params }) =>
   `${url}?${new URLSearchParams(Object.entries(params).sort())}`;
@@ -30,6 +31,7 @@ const read = async (request, { dispatch }) => {
   const key = answerKey(request);
   if (result.data) dispatch(answerKept({ key, data: result.data }));
   else if (!isTransient(result.error)) dispatch(answerWithdrawn(key));
+  dispatch(saveCache());
   return result;
 };
 

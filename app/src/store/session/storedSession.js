@@ -33,7 +33,8 @@ export const restoreSession =
   () =>
   (dispatch, _, { storage, writeInTurn }) =>
     writeInTurn(async () => {
-      const session = await storage.read(SESSION_KEY);
+      // A browser may deny all storage. Signing in then says so, which beats a splash for ever.
+      const session = await storage.read(SESSION_KEY).catch(() => null);
       await dispatch(session?.token ? open(session) : sessionClosed({ server: session?.server }));
     });
 

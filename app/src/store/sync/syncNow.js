@@ -6,11 +6,12 @@ import { isOnListOf } from '../../services/offline/officeChanges';
 import { attempt } from '../../utils/Problem';
 import { cursorRefused, orderOpened, synced } from '../cache/cacheSlice';
 import { rereadPath } from '../cache/queries';
+import { saveCache } from '../cache/saveCache';
 import { selectEntries } from '../outbox/outboxSlice';
 import { sendOutbox } from '../outbox/sendOutbox';
 import { editOutbox, reloadOutbox } from '../outbox/storedOutbox';
 import { send } from '../send';
-import { asStorageWriter, updateAccount } from '../session/storedSession';
+import { updateAccount } from '../session/storedSession';
 import { dataChanged, roundEnded, selectIsOnline } from './connectionSlice';
 
 const MAX_WATCHED = 100;
@@ -36,14 +37,6 @@ const fetchChanges = () => async (dispatch, getState) => {
   await dispatch(updateAccount({ user: answer.user, company: answer.company }));
   dispatch(dataChanged());
 };
-
-/** Gives whether the cache is now on the device. */
-const saveCache =
-  () =>
-  async (dispatch, getState, { cacheStorage }) => {
-    const save = asStorageWriter((owner) => cacheStorage.save(owner, getState().cache));
-    return !(await attempt(dispatch(save))).error;
-  };
 
 // A refusal for stock leaves the signature on the server, where a manager can finish with it.
 const wasFinishedBySomebodyElse = (entry, orders) =>
