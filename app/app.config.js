@@ -16,10 +16,6 @@ module.exports = {
     bundleIdentifier: identifier,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: {
-      // Expo's template allows plain HTTP on the local network.
-      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false },
-    },
   },
   android: {
     package: identifier,

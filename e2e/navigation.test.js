@@ -71,6 +71,31 @@ browserTest('a link is followed after signing in, if the role allows', async (br
   await page.getByText(order.number).waitFor();
 });
 
+browserTest('the next person to sign in starts on their own home', async (browser) => {
+  const { manager, technician } = await firmWithOrder(browser.server);
+  const page = await browser.openPage('desktop');
+  await signIn(page, manager, '/app/settings');
+  await button(page, 'Sign out').click();
+  await page.getByLabel('E-mail').fill(technician.email);
+  await page.getByLabel('Password', { exact: true }).fill(technician.password);
+  await button(page, 'Sign in').click();
+  await expectPage(page, 'My Orders', 'my-orders');
+});
+
+browserTest('a new link signs a person in, whoever was signed in before', async (browser) => {
+  const { manager, technician } = await firmWithOrder(browser.server);
+  const page = await browser.openPage('desktop');
+  await signIn(page, manager);
+  // The second time, it is the person who is already signed in.
+  for (const password of ['first-new-password', 'second-new-password']) {
+    await page.goto((await manager.post(`/users/${technician.id}/invite`)).invite_url);
+    await button(page, 'Open in the phone app').waitFor();
+    await page.getByLabel('Password', { exact: true }).fill(password);
+    await button(page, 'Accept invite').click();
+    await expectPage(page, 'My Orders', 'my-orders');
+  }
+});
+
 browserTest('a Spanish browser far from the company shows the same day', async (browser) => {
   const { technician } = await firmWithOrder(browser.server, { due_date: '2031-06-30' });
   const page = await browser.openPage('phone', { locale: 'es-ES', timezoneId: 'Pacific/Honolulu' });

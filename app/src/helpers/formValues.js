@@ -2,7 +2,7 @@ import { validate } from '../../../domain/schemas/validate.js';
 import { fieldProblem } from '../../../domain/problems.js';
 import { parseTypedNumber } from '../../../domain/typedNumbers.js';
 
-export const isDecimalField = (schema, name) => Boolean(schema.fields[name]?.spec.meta?.isDecimal);
+const isDecimalField = (schema, name) => Boolean(schema.fields[name]?.spec.meta?.isDecimal);
 
 /** A record as a form holds it: decimals spelled as people type them, and blanks for nulls. */
 export const toFormValues = (schema, record, spellNumber) =>

@@ -1,26 +1,31 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import CustomerService from '../services/api/customers/CustomerService';
 import DeviceService from '../services/api/devices/DeviceService';
 import OrderService from '../services/api/orders/OrderService';
 import useAction from './useAction';
+import useOrder from './useOrder';
 import usePagedList from './usePagedList';
 import useQuery from './useQuery';
 
 /** What the editor starts from: `{ order?, customer?, device? }`, by the ids that it was opened with. */
 export const useEditorStart = ({ id, customerId, deviceId }) => {
-  const request =
-    (id && OrderService.get(id)) ||
-    (deviceId && DeviceService.get(deviceId)) ||
-    (customerId && CustomerService.get(customerId));
-  const query = useQuery(request || null);
-  const record = query.data;
-  const data = useMemo(() => {
-    if (!id && !deviceId && !customerId) return {};
-    if (!record) return undefined;
-    if (id) return { order: record, customer: record.customer, device: record.device };
-    return deviceId ? { customer: record.customer, device: record } : { customer: record };
-  }, [id, customerId, deviceId, record]);
-  return { ...query, data };
+  const { order, ...orderState } = useOrder(id);
+  const device = useQuery(deviceId ? DeviceService.get(deviceId) : null);
+  const customer = useQuery(customerId && !deviceId ? CustomerService.get(customerId) : null);
+  if (id) {
+    return {
+      ...orderState,
+      data: order && { order, customer: order.customer, device: order.device },
+    };
+  }
+  if (deviceId) {
+    return {
+      ...device,
+      data: device.data && { customer: device.data.customer, device: device.data },
+    };
+  }
+  if (customerId) return { ...customer, data: customer.data && { customer: customer.data } };
+  return { data: {} };
 };
 
 /** An edit sends only what differs from `before`, so it undoes nobody else's change. */
