@@ -1,3 +1,4 @@
+import { databaseFailureCode } from '../database/failures.js';
 import { OperatorError } from '../operatorError.js';
 import { Problem } from '../problem.js';
 
@@ -19,6 +20,9 @@ const EXPLANATIONS = {
   SQLITE_FULL: diskFull,
   SQLITE_CANTOPEN: () =>
     'The database file cannot be opened. Check --data, and who owns the folder',
+  SQLITE_IOERR: () => 'The database cannot be read or written. Check that its disk is not full',
+  SQLITE_READONLY: () => 'This user may not write to the database. Check who owns its files',
+  SQLITE_BUSY: () => 'Another process has held the database for too long. Try again',
   SQLITE_NOTADB: () => 'The database file is damaged. Restore a backup into an empty folder',
   SQLITE_CORRUPT: () => 'The database file is damaged. Restore a backup into an empty folder',
 };
@@ -26,5 +30,10 @@ const EXPLANATIONS = {
 /** What the command prints when it fails. Only a fault in the program itself gets a stack trace. */
 export const explainFailure = (error) => {
   if (error instanceof OperatorError || error instanceof Problem) return error.message;
-  return EXPLANATIONS[error.code]?.(error) ?? (error.code ? error.message : error.stack);
+  // SQLite adds detail to a code, as in SQLITE_IOERR_WRITE.
+  const code = /^SQLITE_[A-Z]+/.exec(error.code)?.[0] ?? error.code;
+  if (code) return EXPLANATIONS[code]?.(error) ?? error.message;
+  return databaseFailureCode(error)
+    ? `The database is not answering (${error.message})`
+    : error.stack;
 };

@@ -2,6 +2,7 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { OperatorError } from '../operatorError.js';
 
 // better-sqlite3 13 ships its binaries but needs Node 22.
 const DRIVER = parseInt(process.versions.node) < 22 ? 'better-sqlite3-node20' : 'better-sqlite3';
@@ -73,8 +74,21 @@ const createPrivateFile = (dataDir) => {
 
 export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
+/** npm says nothing when an optional package fails to build, so the advice is given here. */
+const loadDriver = () => {
+  try {
+    const Database = createRequire(import.meta.url)(DRIVER);
+    new Database(':memory:').close();
+    return Database;
+  } catch (error) {
+    throw new OperatorError(
+      `The SQLite driver does not load on this Node (${error.message.split('\n')[0]}). Install again with this Node. Node 20 needs install scripts allowed, and python3, make and g++; Node 22 and later need neither`,
+    );
+  }
+};
+
 export const sqliteDialect = (dataDir) => {
-  const Database = createRequire(import.meta.url)(DRIVER);
+  const Database = loadDriver();
   const file = dataDir ? createPrivateFile(dataDir) : ':memory:';
   const database = new Database(file, { timeout: LOCK_WAIT_MS });
   database.pragma('journal_mode = WAL');

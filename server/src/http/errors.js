@@ -1,10 +1,12 @@
 import { databaseFailureCode } from '../database/failures.js';
 import { Problem } from '../problem.js';
 
+const sizeText = (bytes) => (bytes < 2 ** 20 ? `${bytes / 2 ** 10} KiB` : `${bytes / 2 ** 20} MiB`);
+
 const toProblem = (error, request) => {
   if (error instanceof Problem) return error;
   if (error.statusCode === 413) {
-    return new Problem('too_large', { limit: `${request.routeOptions.bodyLimit / 1024} KiB` });
+    return new Problem('too_large', { limit: sizeText(request.routeOptions.bodyLimit) });
   }
   if (error.statusCode < 500) return new Problem('malformed_request', { cause: error.message });
   return new Problem(databaseFailureCode(error) ?? 'server_error');
