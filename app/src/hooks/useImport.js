@@ -28,12 +28,12 @@ const useImport = (kind) => {
     ImportService.upload(kind, file.bytes, false, readAs),
   );
 
-  const tryOut = async (file, readAs) => {
-    const started = { file, readAs };
+  const tryOut = async (file, readAs, shownMeanwhile) => {
+    const started = { file, readAs, data: shownMeanwhile, isReading: true };
     setOutcome(null);
     setTrial(started);
     const answer = await send(ImportService.upload(kind, file.bytes, true, readAs));
-    setTrial((current) => (current === started ? { ...started, ...answer } : current));
+    setTrial((current) => (current === started ? { file, readAs, ...answer } : current));
   };
 
   const chooseFile = async () => {
@@ -58,8 +58,10 @@ const useImport = (kind) => {
     chooseFile,
     fileName: trial?.file.name,
     readAs: trial?.readAs,
-    setReadAs: (name, value) => tryOut(trial.file, { ...trial.readAs, [name]: value || undefined }),
+    setReadAs: (name, value) =>
+      tryOut(trial.file, { ...trial.readAs, [name]: value || undefined }, trial.data),
     preview: trial && { data: trial.data, error: trial.error, refresh },
+    isReady: !trial?.isReading && trial?.data?.error_count === 0 && trial.data.created > 0,
     confirm,
     importing: running,
     outcome,

@@ -18,19 +18,18 @@ const LISTS = { customers: ROUTES.Customers, stock: ROUTES.Warehouse, services: 
 const Importer = ({ kind, navigation }) => {
   const { t } = useTranslation();
   const job = useImport(kind);
-  const found = job.preview?.data;
-  const isReady = found?.error_count === 0 && found.created > 0;
+  const { isReady } = job;
   const kinds = IMPORT_KINDS.map((value) => ({ value, label: t(`settings.import.kind.${value}`) }));
 
-  const footer = isReady ? (
+  const footer = isReady && (
     <Button
       kind="success"
       icon="check"
-      label={t('settings.import.confirm', { count: found.created })}
+      label={t('settings.import.confirm', { count: job.preview.data.created })}
       loading={job.importing}
       onPress={job.confirm}
     />
-  ) : null;
+  );
 
   return (
     <Screen title={t('settings.import.title')} footer={footer}>
