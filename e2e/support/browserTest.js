@@ -35,9 +35,13 @@ const savePictures = (name, pages) =>
  * `{ demo: true }`. Each `openPage('phone' | 'desktop', contextOptions)` is another person's device,
  * whose addresses are relative to the server. A failure leaves pictures in test-results/.
  */
-export const browserTest = (name, run, { demo = false } = {}) =>
+export const browserTest = (name, run, { demo = false, env } = {}) =>
   test(name, { skip: skipWithoutChromium() }, async (t) => {
-    const server = await startCommand(t, demo ? ['demo'] : ['serve', '--data', temporaryFolder(t)]);
+    const server = await startCommand(
+      t,
+      demo ? ['demo'] : ['serve', '--data', temporaryFolder(t)],
+      { env },
+    );
     const browser = await launchChromium();
     const faults = [];
     const pages = [];

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openMenu, tap, type } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
+import { confirmWith, fillIn, openFromMenu, tap } from '../support/user';
 
 const standIn = withStandIn();
 
@@ -18,14 +18,14 @@ const deactivateAndBringBack = async (name, onServer) => {
   await expectOnly('Deactivate');
   await tap('Deactivate');
   await screen.findByText(`Deactivate ${name}?`);
-  await tap('Deactivate');
+  await confirmWith('Deactivate');
   await screen.findByText(`${name} was deactivated`);
   await expectOnly('Reactivate');
   expect(await onServer()).toMatchObject({ name, active: false });
 
   await tap('Reactivate');
   await screen.findByText(`Reactivate ${name}?`);
-  await tap('Reactivate');
+  await confirmWith('Reactivate');
   await screen.findByText(`${name} was reactivated`);
   expect(await onServer()).toMatchObject({ name, active: true });
 };
@@ -33,7 +33,7 @@ const deactivateAndBringBack = async (name, onServer) => {
 test('No deletion: a user can only be deactivated', async () => {
   const { manager, technician } = await standIn.newFirm();
   await renderApp(manager);
-  await openMenu('Users');
+  await openFromMenu('Users');
   await tap(/Sample Technician/);
   await deactivateAndBringBack('Sample Technician', () => manager.get(`/users/${technician.id}`));
 });
@@ -42,7 +42,7 @@ test('No deletion: a customer can only be deactivated', async () => {
   const { manager, addCustomer } = await standIn.newFirm();
   const { id } = await addCustomer();
   await renderApp(manager);
-  await openMenu('Customers');
+  await openFromMenu('Customers');
   await tap(/Sample Bakery/);
   await deactivateAndBringBack('Sample Bakery', () => manager.get(`/customers/${id}`));
 });
@@ -51,14 +51,14 @@ test('No deletion: an order can only be cancelled', async () => {
   const { manager, addOrder } = await standIn.newFirm();
   const { id, number } = await addOrder();
   await renderApp(manager);
-  await openMenu('Orders');
+  await openFromMenu('Orders');
   await tap(new RegExp(number));
   await tap(/^Summary/, 'tab');
   await expectOnly('Cancel order');
 
   await tap('Cancel order');
-  await type('Reason', 'Entered twice');
-  await tap('Cancel order');
+  await fillIn({ Reason: 'Entered twice' });
+  await confirmWith('Cancel order');
 
   await screen.findByText('Order cancelled: Entered twice');
   expect(await manager.get(`/orders/${id}`)).toMatchObject({ number, status: 'cancelled' });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { openMenu, select, tap } from '../support/controls';
+import { select } from '../support/pickers';
 import { renderApp } from '../support/renderApp';
 import { shownPdfText } from '../support/shownPdf';
 import { withStandIn } from '../support/standIn';
+import { openFromMenu, tap } from '../support/user';
 
 const standIn = withStandIn();
 
@@ -18,7 +19,7 @@ test('Payroll PDF: three entries of 8 h in March show as 24 h', async () => {
     });
   }
   await renderApp(manager);
-  await openMenu('Reports');
+  await openFromMenu('Reports');
   await tap('Payroll PDF');
   await screen.findByText('No runs yet');
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { todayIn } from '../../../domain/calendar.js';
-import { openMenu } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
 import { addEntry, entriesOf } from '../support/timeSheet';
+import { openFromMenu } from '../support/user';
 
 const standIn = withStandIn();
 
@@ -12,7 +12,7 @@ test('Time sheet validation: an entry that overlaps another is rejected', async 
   const date = todayIn('UTC');
   await technician.post('/time-entries', { date, start: '08:00', end: '12:00' });
   await renderApp(technician);
-  await openMenu('Time sheet');
+  await openFromMenu('Time sheet');
   await screen.findByText('08:00–12:00');
 
   await addEntry({ date, start: '11:00', end: '14:00' });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { signOrder } from '../../../server/test/support/firm.js';
-import { gone, openMenu, tap, type } from '../support/controls';
+import { SIGNATURE } from '../support/phone';
 import { goOffline, goOnline, renderApp } from '../support/renderApp';
 import { shownPdfText } from '../support/shownPdf';
-import { SIGNATURE } from '../support/phone';
 import { withStandIn } from '../support/standIn';
+import { fillIn, gone, openFromMenu, tap } from '../support/user';
 
 const standIn = withStandIn();
 
@@ -12,19 +12,17 @@ test('a customer and a device are made, found by serial, and start an order', as
   const { manager, addCustomer } = await standIn.newFirm();
   await addCustomer();
   await renderApp(manager);
-  await openMenu('Customers');
+  await openFromMenu('Customers');
 
   await tap('New customer');
-  await type('Name', 'Łucja Čović');
-  await type('Address', '9 Sample Street');
+  await fillIn({ Name: 'Łucja Čović', Address: '9 Sample Street' });
   await tap('Save');
   await tap('New device');
-  await type('Make', 'Sampletherm');
-  await type('Serial number', 'AB-1234');
+  await fillIn({ Make: 'Sampletherm', 'Serial number': 'AB-1234' });
   await tap('Save');
   await screen.findByText('Boiler · AB-1234');
   await tap('Back');
-  await type('Name, phone, address or serial', 'ab1234');
+  await fillIn({ 'Name, phone, address or serial': 'ab1234' });
   await gone('Sample Bakery');
 
   await tap(/Łucja Čović/);
@@ -38,10 +36,10 @@ test('an edit survives a lost connection, and undoes nobody else’s change', as
   const { manager, addCustomer } = await standIn.newFirm();
   const path = `/customers/${(await addCustomer()).id}`;
   await renderApp(manager);
-  await openMenu('Customers');
+  await openFromMenu('Customers');
   await tap(/Sample Bakery/);
   await tap('Edit customer');
-  await type('Phone', '020 7946 0999');
+  await fillIn({ Phone: '020 7946 0999' });
   await manager.patch(path, { address: '4 Mill Lane' });
 
   await goOffline();
@@ -69,7 +67,7 @@ test('a technician views only their own customers and their own part of a histor
   const own = await completeAs(technician);
   const others = await completeAs(await addPerson());
   await renderApp(technician);
-  await openMenu('Customers');
+  await openFromMenu('Customers');
 
   await screen.findByText('Sample Bakery');
   expect(screen.queryByText('Sample Café')).toBeNull();

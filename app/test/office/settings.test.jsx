@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { clientFor } from '../../../server/test/support/client.js';
-import { openMenu, select, tap, type } from '../support/controls';
+import { select } from '../support/pickers';
 import { goOffline, renderApp } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
 import { addEntry } from '../support/timeSheet';
+import { confirmWith, fillIn, openFromMenu, tap } from '../support/user';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -14,7 +15,7 @@ const standIn = withStandIn();
 const openSettings = async (role) => {
   const firm = await standIn.newFirm();
   await renderApp(firm[role]);
-  await openMenu('Settings');
+  await openFromMenu('Settings');
   return firm[role];
 };
 
@@ -29,9 +30,7 @@ test('a manager changes the rates, the time zone and the PDFs’ language', asyn
   const manager = await openSettings('manager');
   await tap(/Company details/);
 
-  await type('VAT rate (%)', '5,5');
-  await type('Price per km', '0,455');
-  await type('Time zone', 'Europe/Atlantis');
+  await fillIn({ 'VAT rate (%)': '5,5', 'Price per km': '0,455', 'Time zone': 'Europe/Atlantis' });
   await tap('Español', 'radio');
   await tap('Save');
   await screen.findByText('Must be a time zone, such as Europe/Madrid');
@@ -48,11 +47,10 @@ test('a service is added to the price list, and its price changed', async () => 
   await screen.findByText('No services yet');
 
   await tap('New service');
-  await type('Name', 'Annual service');
-  await type('Price', '60');
+  await fillIn({ Name: 'Annual service', Price: '60' });
   await tap('Save');
   await tap(/€60.00/);
-  await type('Price', '62,5');
+  await fillIn({ Price: '62,5' });
   await tap('Save');
 
   await screen.findByText('€62.50');
@@ -63,11 +61,10 @@ test('a technician sees only their own settings, and changes their password', as
   await tap('Change password');
   expect(screen.queryByText(/Company details|Price list|Import/)).toBeNull();
 
-  await type('Current password', 'not-the-password');
-  await type('New password', 'another-password');
+  await fillIn({ 'Current password': 'not-the-password', 'New password': 'another-password' });
   await tap('Save');
   await screen.findByText('This is not your current password');
-  await type('Current password', password);
+  await fillIn({ 'Current password': password });
   await tap('Save');
 
   await screen.findByText('Password changed');
@@ -78,14 +75,14 @@ test('a technician sees only their own settings, and changes their password', as
 test('signing out says what becomes of unsent work', async () => {
   await openSettings('technician');
   await goOffline();
-  await openMenu('Time sheet');
+  await openFromMenu('Time sheet');
   await addEntry({ start: '08:00', end: '09:00' });
   await screen.findByText('Waiting to be sent');
-  await openMenu('Settings');
+  await openFromMenu('Settings');
 
   await tap('Sign out');
   await screen.findByText(/^1 change has not reached the office. It stays on this device/);
-  await tap('Sign out');
+  await confirmWith('Sign out');
 
   await screen.findByRole('button', { name: 'Sign in' });
 });

@@ -1,16 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays, todayIn, weekOf } from '../../../domain/calendar.js';
-import { gone, openMenu, pickTime, select, tap, type } from '../support/controls';
+import { pickTime, select } from '../support/pickers';
 import { goOffline, goOnline, renderApp } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
 import { addEntry, entriesOf } from '../support/timeSheet';
+import { fillIn, gone, openFromMenu, tap } from '../support/user';
 
 const standIn = withStandIn();
 const today = todayIn('UTC');
 
 const openSheet = async (person, total = '0 h') => {
   await renderApp(person);
-  await openMenu('Time sheet');
+  await openFromMenu('Time sheet');
   await screen.findByText(`Total: ${total}`);
 };
 
@@ -27,9 +28,9 @@ test('each rule of an entry is explained, and an entry may end at 24:00', async 
   await pickTime('End', '00:00');
   await screen.findByText('An entry may not exceed 16 hours');
   await pickTime('Start', '22:00');
-  await type('Break (minutes)', '120');
+  await fillIn({ 'Break (minutes)': '120' });
   await screen.findByText('The break must be shorter than the entry');
-  await type('Break (minutes)', '15');
+  await fillIn({ 'Break (minutes)': '15' });
   await tap('Save');
 
   await screen.findByText('Total: 1 h 45 min');

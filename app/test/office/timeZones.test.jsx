@@ -3,10 +3,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { todayIn, wallClock } from '../../../domain/calendar.js';
 import { signOrder } from '../../../server/test/support/firm.js';
 import { SIGNATURE } from '../support/phone';
-import { openMenu, pickDate, pickTime, tap } from '../support/controls';
+import { pickDate, pickTime } from '../support/pickers';
 import { renderApp } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
 import { addEntry } from '../support/timeSheet';
+import { openFromMenu, tap } from '../support/user';
 
 // The company's clock is a whole day ahead of the phone's, and the server stands between them.
 const COMPANY_ZONE = 'Pacific/Kiritimati';
@@ -21,7 +22,7 @@ test('a week over New Year is one week', async () => {
   const { technician } = await newFirm();
   await technician.post('/time-entries', { date: '2026-12-31', start: '08:00', end: '16:00' });
   await renderApp(technician);
-  await openMenu('Time sheet');
+  await openFromMenu('Time sheet');
 
   await addEntry({ date: '2027-01-02', start: '08:00', end: '12:00' });
 
@@ -35,7 +36,7 @@ test('hours past 24 stay hours', async () => {
     await technician.post('/time-entries', { date, start: '08:00', end: '16:00' });
   }
   await renderApp(technician);
-  await openMenu('Time sheet');
+  await openFromMenu('Time sheet');
 
   await addEntry({ date: '2026-03-08', start: '08:00', end: '16:00' });
 
@@ -46,7 +47,7 @@ test('a warranty’s last day is shown, picked and stored as that day', async ()
   const { manager, addDevice } = await newFirm();
   const { id } = await addDevice({ warranty_end: '2027-06-30' });
   await renderApp(manager);
-  await openMenu('Customers');
+  await openFromMenu('Customers');
   await tap(/Sample Bakery/);
   await tap(/Sampletherm Combi 28/);
   await screen.findByText('30 Jun 2027');
@@ -63,7 +64,7 @@ test('a warranty’s last day is shown, picked and stored as that day', async ()
 test('a new entry is on the company’s today', async () => {
   const { technician } = await newFirm();
   await renderApp(technician);
-  await openMenu('Time sheet');
+  await openFromMenu('Time sheet');
 
   await addEntry({ start: '08:00', end: '09:00' });
 
@@ -82,7 +83,7 @@ test('the entry offered after a completion starts when the order did, by the com
   );
   const { date, time } = wallClock(COMPANY_ZONE, startedAt);
   await renderApp(technician);
-  await openMenu('Orders');
+  await openFromMenu('Orders');
   await tap(new RegExp(number));
 
   await tap('Log my time');

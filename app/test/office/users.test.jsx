@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { acceptInvite } from '../../../server/test/support/firm.js';
-import { openMenu, tap, type } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
+import { confirmWith, fillIn, openFromMenu, tap } from '../support/user';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -14,15 +14,17 @@ test('an invite goes by the manager’s mail app, and its link works', async () 
   const { manager, technician } = await standIn.newFirm({ name: 'Heat & Light' });
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderApp(manager);
-  await openMenu('Users');
+  await openFromMenu('Users');
 
   await tap('Invite user');
-  await type('Name', 'Mara Sample');
-  await type('E-mail', technician.email.toUpperCase());
-  await type('Hourly rate', '21,5');
+  await fillIn({
+    Name: 'Mara Sample',
+    'E-mail': technician.email.toUpperCase(),
+    'Hourly rate': '21,5',
+  });
   await tap('Create invite');
   await screen.findByText('This e-mail address is already in use');
-  await type('E-mail', 'mara+work@example.com');
+  await fillIn({ 'E-mail': 'mara+work@example.com' });
   await tap('Create invite');
   await tap('Send by e-mail');
   await tap('Done');
@@ -42,7 +44,7 @@ test('an invite goes by the manager’s mail app, and its link works', async () 
 test('a copied link sets a forgotten password anew', async () => {
   const { manager, technician } = await standIn.newFirm();
   await renderApp(manager);
-  await openMenu('Users');
+  await openFromMenu('Users');
   await tap(/Sample Technician/);
 
   await tap('Link for a new password');
@@ -59,12 +61,12 @@ test('deactivating someone offers their open orders for reassignment', async () 
   await addOrder({ assignee_id: technician.id });
   await addOrder({ assignee_id: technician.id });
   await renderApp(manager);
-  await openMenu('Users');
+  await openFromMenu('Users');
   await tap(/Sample Technician/);
 
   await tap('Deactivate');
   await screen.findByText('Deactivate Sample Technician?');
-  await tap('Deactivate');
+  await confirmWith('Deactivate');
   await screen.findByText('Sample Technician is deactivated, and still has 2 open orders.');
   await tap('Reassign all');
   await tap(/Sample Successor/);
@@ -76,7 +78,7 @@ test('deactivating someone offers their open orders for reassignment', async () 
 test('the last manager keeps the role', async () => {
   const { manager } = await standIn.newFirm();
   await renderApp(manager);
-  await openMenu('Users');
+  await openFromMenu('Users');
   await tap(/Sample Manager/);
 
   await tap('Edit user');

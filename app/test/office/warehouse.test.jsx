@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { gone, openMenu, tap, type } from '../support/controls';
 import { goOffline, renderApp, restartApp } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
+import { fillIn, gone, openFromMenu, tap } from '../support/user';
 
 const standIn = withStandIn();
 
@@ -9,17 +9,19 @@ test('a new item opens with a receipt, and its SKU must be its own', async () =>
   const { manager, addItem } = await standIn.newFirm();
   await addItem({ sku: 'GSK-01' });
   await renderApp(manager);
-  await openMenu('Warehouse');
+  await openFromMenu('Warehouse');
 
   await tap('New item');
-  await type('Name', 'Copper pipe');
-  await type('SKU', 'GSK-01');
-  await type('Unit', 'm');
-  await type('Price', '6,8');
-  await type('Opening stock', '12,5');
+  await fillIn({
+    Name: 'Copper pipe',
+    SKU: 'GSK-01',
+    Unit: 'm',
+    Price: '6,8',
+    'Opening stock': '12,5',
+  });
   await tap('Save');
   await screen.findByText('Another item already has the SKU GSK-01');
-  await type('SKU', 'PIP-15');
+  await fillIn({ SKU: 'PIP-15' });
   await tap('Save');
 
   await tap(/PIP-15 · €6.80/);
@@ -30,21 +32,20 @@ test('receipts and adjustments move the quantity, never under 0', async () => {
   const { manager, addItem } = await standIn.newFirm();
   const { id } = await addItem({ qty: '5', min_qty: '4' });
   await renderApp(manager);
-  await openMenu('Warehouse');
+  await openFromMenu('Warehouse');
   await tap(/Burner gasket/);
 
   await tap('Adjust');
-  await type('Quantity', '6');
-  await type('Reason', 'Stock count');
+  await fillIn({ Quantity: '6', Reason: 'Stock count' });
   await tap('Book');
   await screen.findByText('Not enough stock: Burner gasket');
-  await type('Quantity', '1,5');
+  await fillIn({ Quantity: '1,5' });
   await tap('Book');
   await screen.findByText('−1.5');
   await screen.findByText('Low');
 
   await tap('Receive');
-  await type('Quantity', '10');
+  await fillIn({ Quantity: '10' });
   await tap('Book');
   await gone('Low');
   expect((await manager.get(`/stock/${id}/movements`)).items).toMatchObject([
@@ -61,9 +62,9 @@ test('a technician only views, also offline from a cold start', async () => {
   await renderApp(technician);
   await goOffline();
   await restartApp();
-  await openMenu('Warehouse');
+  await openFromMenu('Warehouse');
 
-  await type('Name or SKU', 'flm3');
+  await fillIn({ 'Name or SKU': 'flm3' });
   await gone('Burner gasket');
   await tap('Clear search');
   await tap('Low (1)', 'radio');

@@ -1,4 +1,5 @@
-import { pickDate, pickTime, tap, type } from './controls';
+import { pickDate, pickTime } from './pickers';
+import { fillIn, tap } from './user';
 
 /** From the time sheet: fills in an entry and saves it. */
 export const addEntry = async ({ date, start, end, pause }) => {
@@ -6,7 +7,7 @@ export const addEntry = async ({ date, start, end, pause }) => {
   if (date) await pickDate('Date', date);
   await pickTime('Start', start);
   await pickTime('End', end);
-  if (pause) await type('Break (minutes)', pause);
+  if (pause) await fillIn({ 'Break (minutes)': pause });
   await tap('Save');
 };
 

@@ -97,9 +97,7 @@ const DeviceScreen = ({ navigation: { navigate }, route: { params } }) => {
             <DeviceFacts device={device} />
             <Site
               device={device}
-              onOpenCustomer={() =>
-                navigate(ROUTES.Customer, { id: device.customer_id }, { pop: true })
-              }
+              onOpenCustomer={() => navigate(ROUTES.Customer, { id: device.customer_id })}
             />
             {device.open_orders.length > 0 && (
               <Section flush icon="clipboard-list" title={t('customers.device.openOrders')}>

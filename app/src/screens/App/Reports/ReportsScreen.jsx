@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { reportQuery } from '../../../../../domain/schemas/reports.js';
 import { validate } from '../../../../../domain/schemas/validate.js';
 import Button from '../../../components/atoms/Button';
@@ -11,12 +12,15 @@ import Screen from '../../../components/molecules/Screen';
 import { ROUTES } from '../../../data/routes';
 import { useReport } from '../../../hooks/useReports';
 import useToday from '../../../hooks/useToday';
+import layoutStyles from '../../../styles/layoutStyles';
 import Breakdown from './Breakdown';
 import ByMonth from './ByMonth';
 import ByTechnician from './ByTechnician';
 import PeriodFields from './PeriodFields';
 import { usualPeriods } from './periods';
 import Totals from './Totals';
+
+const COLUMN_WIDTH = 440;
 
 const ReportsScreen = ({ navigation: { navigate } }) => {
   const { t } = useTranslation();
@@ -47,18 +51,24 @@ const ReportsScreen = ({ navigation: { navigate } }) => {
   );
 
   return (
-    <Screen title={t('common.screens.Reports')} onRefresh={report.refresh} footer={footer}>
+    <Screen wide title={t('common.screens.Reports')} onRefresh={report.refresh} footer={footer}>
       <PeriodFields period={typed} usual={usual} problems={problems} onChange={setTyped} />
       {period ? (
         <Loaded query={report}>
           {(data) => (
             <>
               {data.orders === 0 && <Notice text={t('reports.empty')} />}
-              <Totals report={data} />
-              <ByMonth months={data.months} />
-              <ByTechnician people={data.technicians} onOpen={openOrdersOf} />
-              <Breakdown kind="parts" lines={data.parts} />
-              <Breakdown kind="services" lines={data.services} />
+              <FieldRow minWidth={COLUMN_WIDTH} gap="lg">
+                <View style={layoutStyles.stack}>
+                  <Totals report={data} />
+                  <ByTechnician people={data.technicians} onOpen={openOrdersOf} />
+                </View>
+                <ByMonth months={data.months} />
+              </FieldRow>
+              <FieldRow minWidth={COLUMN_WIDTH} gap="lg">
+                <Breakdown kind="parts" lines={data.parts} />
+                <Breakdown kind="services" lines={data.services} />
+              </FieldRow>
             </>
           )}
         </Loaded>

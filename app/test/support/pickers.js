@@ -2,20 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-
-/** Presses the control of that name. Where a dialog repeats a name, the dialog's comes last. */
-export const tap = async (name, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-
-export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-export const openMenu = async (entry) => {
-  await tap('Open menu');
-  await tap(entry, 'link');
-};
-
-export const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+import { tap } from './user';
 
 /** Turns the platform's own picker to a moment on the phone's clock, and gives where it opened. */
 const pickMoment = async (label, moment) => {
