@@ -10,6 +10,16 @@ import { openFromMenu, tap } from '../support/user';
 
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
 
+const mockPostMessage = jest.fn();
+jest.mock('react-native-webview', () => {
+  const { createElement, useImperativeHandle } = require('react');
+  const WebView = ({ ref, ...props }) => {
+    useImperativeHandle(ref, () => ({ postMessage: mockPostMessage }));
+    return createElement('WebView', props);
+  };
+  return { WebView };
+});
+
 const standIn = withStandIn();
 
 const completedOnScreen = async () => {
@@ -31,7 +41,7 @@ test('the viewer is given the service record, and Share hands on the same file',
     expect(await bytesAt(viewer.props.source.uri)).toEqual(pdf);
   } else {
     await act(async () => fireEvent(viewer, 'message', { nativeEvent: { data: 'ready' } }));
-    expect(viewer.instance.postMessage).toHaveBeenCalledWith(pdf.toString('base64'));
+    expect(mockPostMessage).toHaveBeenCalledWith(pdf.toString('base64'));
   }
 
   await tap('Share');

@@ -13,7 +13,12 @@ const AddTile = ({ title, detail, warning, count, style, ...props }) => {
   return (
     <Touchable
       label={label.join(', ')}
-      style={[styles.tile, Boolean(count) && styles.used, style]}
+      style={[
+        styles.tile,
+        Boolean(count) && styles.used,
+        Boolean(count && warning) && styles.short,
+        style,
+      ]}
       {...props}
     >
       <View style={layoutStyles.fill}>
@@ -55,6 +60,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   used: { borderColor: colors.primary, backgroundColor: colors.selected },
+  short: { borderColor: colors.warning, backgroundColor: colors.warningTint },
   badge: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -20,16 +20,7 @@ const Tab = ({ label, icon, count, isCurrent, onPress }) => {
       onPress={onPress}
       style={[styles.tab, isCurrent && styles.current]}
     >
-      <View>
-        <Icon name={icon} color={color} />
-        {count > 0 && (
-          <View style={[styles.count, { backgroundColor: theme.colors[color] }]}>
-            <Text variant="caption" bold color="primaryDark" allowFontScaling={false}>
-              {count}
-            </Text>
-          </View>
-        )}
-      </View>
+      <Icon name={icon} color={color} />
       <Text
         variant="caption"
         bold={isCurrent}
@@ -39,6 +30,13 @@ const Tab = ({ label, icon, count, isCurrent, onPress }) => {
       >
         {label}
       </Text>
+      {count > 0 && (
+        <View style={[styles.count, { backgroundColor: theme.colors[color] }]}>
+          <Text variant="caption" bold color="primaryDark" allowFontScaling={false}>
+            {count}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 };
@@ -69,7 +67,9 @@ const styles = StyleSheet.create({
   current: { borderTopColor: colors.gold },
   count: {
     position: 'absolute',
-    left: space.xl + space.xs,
+    top: space.xs,
+    left: '50%',
+    marginLeft: space.lg - 2,
     alignItems: 'center',
     minWidth: space.lg + 2,
     paddingHorizontal: space.xs,
