@@ -76,6 +76,7 @@ browserTest('the next person to sign in starts on their own home', async (browse
   const page = await browser.openPage('desktop');
   await signIn(page, manager, '/app/settings');
   await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
   await page.getByLabel('E-mail').fill(technician.email);
   await page.getByLabel('Password', { exact: true }).fill(technician.password);
   await button(page, 'Sign in').click();

@@ -5,7 +5,7 @@ import useQuery from './useQuery';
 import useToday from './useToday';
 import useWorkload from './useWorkload';
 
-const PREVIEW_ROWS = 4;
+const PREVIEW_ROWS = 3;
 
 /** The figures, the first orders that are `waiting` for the manager or `delayed`, and the `team`. */
 const useDashboard = () => {

@@ -24,6 +24,7 @@ const TextInput = ({ label, error, hint, suffix, secureTextEntry, multiline, sty
             multiline={multiline}
             secureTextEntry={secureTextEntry && !isRevealed}
             placeholderTextColor={theme.colors.muted}
+            outlineStyle={props.editable === false && styles.fixed}
             contentStyle={[
               multiline ? styles.lines : styles.line,
               secureTextEntry && styles.beforeButton,
@@ -47,6 +48,7 @@ const TextInput = ({ label, error, hint, suffix, secureTextEntry, multiline, sty
 };
 
 const styles = StyleSheet.create({
+  fixed: { borderColor: theme.colors.divider, backgroundColor: theme.colors.background },
   line: { minHeight: theme.touch },
   lines: {
     minHeight: theme.touch * 1.75,

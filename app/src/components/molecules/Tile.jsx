@@ -4,7 +4,12 @@ import Icon from '../atoms/Icon';
 import Text from '../atoms/Text';
 import Touchable from '../atoms/Touchable';
 
-const LONG_FIGURE = 10;
+/** Long figures are set smaller, so that a month's earnings fit half of a small phone. */
+const figureVariant = (value) => {
+  const { length } = String(value);
+  if (length > 11) return 'body';
+  return length > 8 ? 'title' : 'figure';
+};
 
 /** A solid tile with one figure. Tiles share the width of a row that wraps. */
 const Tile = ({ icon, value, label, color = 'primary', onPress, style }) => {
@@ -15,10 +20,10 @@ const Tile = ({ icon, value, label, color = 'primary', onPress, style }) => {
       style={[styles.tile, { backgroundColor: theme.colors[color] ?? color }, style]}
     >
       <Icon name={icon} size={28} color="onDark" />
-      <Text variant={String(value).length > LONG_FIGURE ? 'title' : 'figure'} color="onDark" center>
+      <Text variant={figureVariant(value)} bold style={styles.line} color="onDark" center>
         {value}
       </Text>
-      <Text variant="small" color="onDark" center>
+      <Text variant="small" color="onDark" center style={styles.line}>
         {label}
       </Text>
     </Frame>
@@ -26,6 +31,7 @@ const Tile = ({ icon, value, label, color = 'primary', onPress, style }) => {
 };
 
 const styles = StyleSheet.create({
+  line: { alignSelf: 'stretch' },
   tile: {
     flexGrow: 1,
     flexBasis: 130,

@@ -17,13 +17,17 @@ const TILES = [
   { view: 'travel_cost', icon: 'van-utility', color: 'tabBar', isMoney: true },
 ];
 
-const FOUR_ACROSS_FROM = 680;
+/** Four, two or one tile to a row, by the width that the user's text size leaves. */
+const shareOf = (width) => {
+  if (width >= 680) return styles.quarter;
+  return width >= 280 ? styles.half : styles.whole;
+};
 
 const FigureTiles = ({ figures, onOpen }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
-  const share = width >= FOUR_ACROSS_FROM * fontScale ? styles.quarter : styles.half;
+  const share = shareOf(width / fontScale);
   return (
     <View style={[layoutStyles.wrap, styles.grid]}>
       {TILES.map(({ view, icon, color = 'secondary', alarm, isMoney }) => (
@@ -43,6 +47,7 @@ const FigureTiles = ({ figures, onOpen }) => {
 
 const styles = StyleSheet.create({
   grid: { gap: theme.space.md },
+  whole: { flexBasis: '100%' },
   half: { flexBasis: '40%' },
   quarter: { flexBasis: '22%' },
 });

@@ -5,7 +5,10 @@ import Section from '../../../components/molecules/Section';
 import { menuEntry } from '../../../data/menu';
 import { ROUTES } from '../../../data/routes';
 
-const STEPS = [ROUTES.Users, ROUTES.Warehouse, ROUTES.Settings];
+const STEPS = [
+  { name: ROUTES.OrderEditor, icon: 'phone-plus' },
+  ...[ROUTES.Users, ROUTES.Warehouse, ROUTES.Settings].map(menuEntry),
+];
 
 /** What a new company sees until it has an order. */
 const FirstSteps = () => {
@@ -13,10 +16,10 @@ const FirstSteps = () => {
   const navigation = useNavigation();
   return (
     <Section flush title={t('dashboard.empty')} icon="clipboard-plus">
-      {STEPS.map((name) => (
+      {STEPS.map(({ name, icon }) => (
         <ListRow
           key={name}
-          icon={menuEntry(name).icon}
+          icon={icon}
           title={t(`dashboard.step.${name}`)}
           onPress={() => navigation.navigate(name)}
         />
