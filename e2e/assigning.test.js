@@ -7,6 +7,8 @@ import { button, firmWithOrder } from './support/orderScreen.js';
 import { signIn } from './support/signIn.js';
 import { countTaps } from './support/taps.js';
 
+const GIVE_UP_MS = 300_000;
+
 const buttonWith = (page, text) => page.getByRole('button', { name: text });
 
 const inSheet = (page, text) => buttonWith(page.getByRole('dialog'), text);
@@ -132,7 +134,9 @@ browserTest('a list of 5,000 orders mounts only a few rows', async ({ server, op
   await rows.first().hover();
 
   let mostRows = 0;
+  const giveUp = AbortSignal.timeout(GIVE_UP_MS);
   while ((await page.getByText(oldest.number).count()) === 0) {
+    assert.ok(!giveUp.aborted, 'The list stopped short of its oldest order');
     await page.mouse.wheel(0, 5000);
     mostRows = Math.max(mostRows, await rows.count());
   }

@@ -18,7 +18,7 @@ const theme = {
     surface: '#FFFFFF',
     onDark: '#FFFFFF',
     onDarkMuted: '#C9D8E6',
-    selected: '#E1EBF5',
+    selected: '#E6EFF8',
     successTint: '#ECF5EC',
     warningTint: '#FFF4E0',
     infoTint: '#EAF5F6',

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  selected: { backgroundColor: colors.selected },
+  selected: { backgroundColor: colors.infoTint },
 });
 
 export default ListRow;

@@ -42,7 +42,7 @@ const Select = ({ label, value, options, onChange, placeholder, error, hint, dis
         style={{
           inputIOS: input,
           inputAndroid: input,
-          inputWeb: { ...input, appearance: 'none' },
+          inputWeb: { ...input, appearance: 'none', textOverflow: 'ellipsis' },
           inputIOSContainer: styles.untouchable,
           iconContainer: styles.arrow,
         }}
