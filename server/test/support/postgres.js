@@ -1,5 +1,6 @@
-import { execFile, execFileSync } from 'node:child_process';
+import { execFile, execFileSync, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -8,6 +9,7 @@ import pg from 'pg';
 import { findProgram, freePort, skipWithout } from './programs.js';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+const LOG_TAIL = 4000;
 
 /** The folder that holds PostgreSQL's server programs, if this machine has them. */
 const findPostgres = () => {
@@ -46,19 +48,14 @@ export const startPostgres = async () => {
   const folder = mkdtempSync(join(tmpdir(), 'boiler-service-pg-'));
   const owner = clusterOwner();
   if (owner) chownSync(folder, owner.uid, owner.gid);
-  const run = (program, ...args) =>
-    promisify(execFile)(join(findPostgres(), program), ['--pgdata=data', ...args], {
-      cwd: folder,
-      ...owner,
-    });
+  const asOwner = { cwd: folder, ...owner };
+  const program = (name) => join(findPostgres(), name);
 
   const password = randomBytes(16).toString('hex');
   writeFileSync(join(folder, 'password'), password, { mode: 0o644 });
-  await run(
-    'initdb',
-    ...['--username=postgres', '--pwfile=password', '--auth=scram-sha-256'],
-    ...['--encoding=UTF8', '--locale=C', '--no-sync'],
-  );
+  const access = ['--username=postgres', '--pwfile=password', '--auth=scram-sha-256'];
+  const storage = ['--pgdata=data', '--encoding=UTF8', '--locale=C', '--no-sync'];
+  await promisify(execFile)(program('initdb'), [...access, ...storage], asOwner);
   const port = await freePort();
   writeFileSync(
     join(folder, 'data', 'postgresql.auto.conf'),
@@ -66,18 +63,31 @@ export const startPostgres = async () => {
   );
 
   const url = `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
-  const resume = () => run('pg_ctl', 'start', '--wait', '--log=log');
-  const pause = () => run('pg_ctl', 'stop', '--wait', '--mode=fast');
+  let end;
+  // Not through pg_ctl, whose server would outlive a Ctrl-C.
+  const resume = () =>
+    new Promise((resolve, reject) => {
+      const stdio = ['ignore', 'ignore', 'pipe'];
+      const server = spawn(program('postgres'), ['-D', 'data'], { ...asOwner, stdio });
+      const ended = once(server, 'exit');
+      end = (signal) => {
+        server.kill(signal);
+        return ended;
+      };
+      let said = '';
+      server.stderr.on('data', (text) => {
+        said = `${said}${text}`.slice(-LOG_TAIL);
+        if (said.includes('ready to accept connections')) resolve();
+      });
+      ended.then(() => reject(new Error(`PostgreSQL did not start:\n${said}`)), reject);
+    });
+
   await resume();
   return {
     url,
     createDatabase: () => createDatabase(url),
-    pause,
+    pause: () => end('SIGINT'),
     resume,
-    restart: () => pause().then(resume),
-    stop: () =>
-      run('pg_ctl', 'stop', '--wait', '--mode=immediate').finally(() =>
-        rmSync(folder, { recursive: true }),
-      ),
+    stop: () => end('SIGQUIT').then(() => rmSync(folder, { recursive: true })),
   };
 };
