@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-const BIN = join(import.meta.dirname, '../../bin/boiler-service.js');
+export const BIN = join(import.meta.dirname, '../../bin/boiler-service.js');
 
 // Whoever runs the tests may have a real server's settings in their environment.
 const CLEAN_ENV = Object.fromEntries(
