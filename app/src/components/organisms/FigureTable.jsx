@@ -1,21 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import theme from '../../themes/theme';
 import Button from '../atoms/Button';
 import Text from '../atoms/Text';
 import Touchable from '../atoms/Touchable';
 
+const { colors, space } = theme;
+
 const ROWS_AT_FIRST = 12;
 const ROWS_PER_STEP = 100;
-const WIDTH_PER_WEIGHT = 26;
+const WIDTH_PER_WEIGHT = 22;
 
+// With large text the columns wrap, alike in every row, so that no figure is broken in two.
 const Figures = ({ columns, texts, ...look }) => {
-  const weight = columns.reduce((total, column) => total + column.weight, 0);
+  const unit = WIDTH_PER_WEIGHT * useWindowDimensions().fontScale;
+  const width = columns.reduce((total, { weight }) => total + weight * unit + space.lg, 0);
   return (
-    <View style={[styles.figures, { flexBasis: weight * WIDTH_PER_WEIGHT }]}>
-      {columns.map((column, index) => (
-        <Text key={column.label} {...look} style={[styles.figure, { flex: column.weight }]}>
+    <View style={[styles.figures, { flexBasis: width }]}>
+      {columns.map(({ label, weight }, index) => (
+        <Text
+          key={label}
+          {...look}
+          style={[styles.figure, { flexGrow: weight, flexBasis: weight * unit }]}
+        >
           {texts[index]}
         </Text>
       ))}
@@ -75,8 +83,6 @@ const FigureTable = ({ columns, items, rowOf }) => {
   );
 };
 
-const { colors, space } = theme;
-
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -91,7 +97,13 @@ const styles = StyleSheet.create({
   },
   heading: { backgroundColor: colors.selected },
   name: { flexGrow: 2, flexShrink: 1, flexBasis: 110 },
-  figures: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: space.xs },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
+    columnGap: space.xs,
+  },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
 

@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { validate } from '../../../../domain/schemas/validate.js';
+import { showToast } from '../../helpers/toasts';
 import Form from '../molecules/form/Form';
 import FormSubmit from '../molecules/form/FormSubmit';
 import LoadState from '../molecules/LoadState';
@@ -11,10 +14,29 @@ const valuesFor = (blank, record = blank) =>
 const differences = (before, after) =>
   Object.fromEntries(Object.entries(after).filter(([name, value]) => value !== before[name]));
 
-const EditorForm = ({ title, record, schema, blank, submitLabel, onSubmit, children }) => {
+const EditorForm = ({
+  title,
+  record,
+  schema,
+  blank,
+  submitLabel,
+  save = record.save,
+  onCreated,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const [start] = useState(() => valuesFor(blank, record.data));
-  const submit = (values) =>
-    onSubmit(record.isNew ? values : differences(validate(schema, start).value ?? {}, values));
+
+  const submit = async (values) => {
+    const saved = await save(
+      record.isNew ? values : differences(validate(schema, start).value ?? {}, values),
+    );
+    if (record.isNew && onCreated) return onCreated(saved);
+    showToast(t('common.saved'));
+    return navigation.goBack();
+  };
+
   return (
     <Form schema={schema} initialValues={start} onSubmit={submit}>
       <Screen title={title} footer={<FormSubmit label={submitLabel} />}>
@@ -26,7 +48,8 @@ const EditorForm = ({ title, record, schema, blank, submitLabel, onSubmit, child
 
 /**
  * The screen that makes or changes a record, whose fields are the keys of `blank`. An edit submits
- * only what was changed, so that it undoes nobody else's change.
+ * only what was changed, so that it undoes nobody else's change. Saving goes back, unless a new
+ * record is handed to `onCreated`.
  */
 const RecordEditor = (props) => {
   const { title, record } = props;

@@ -4,19 +4,11 @@ import Section from '../../../components/molecules/Section';
 import CustomerFields, { BLANK_CUSTOMER } from '../../../components/organisms/CustomerFields';
 import RecordEditor from '../../../components/organisms/RecordEditor';
 import { ROUTES } from '../../../data/routes';
-import { showToast } from '../../../helpers/toasts';
 import { useCustomer } from '../../../hooks/useCustomers';
 
 const CustomerEditorScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const record = useCustomer(route.params?.id);
-
-  const save = async (fields) => {
-    const { id } = await record.save(fields);
-    showToast(t('common.saved'));
-    if (record.isNew) navigation.replace(ROUTES.Customer, { id });
-    else navigation.goBack();
-  };
 
   return (
     <RecordEditor
@@ -24,7 +16,7 @@ const CustomerEditorScreen = ({ navigation, route }) => {
       record={record}
       schema={newCustomerSchema}
       blank={BLANK_CUSTOMER}
-      onSubmit={save}
+      onCreated={({ id }) => navigation.replace(ROUTES.Customer, { id })}
     >
       <Section icon="account" title={t('customers.customer')}>
         <CustomerFields />

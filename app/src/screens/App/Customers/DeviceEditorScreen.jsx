@@ -3,19 +3,12 @@ import { deviceFields } from '../../../../../domain/schemas/customers.js';
 import Section from '../../../components/molecules/Section';
 import DeviceFields, { BLANK_DEVICE } from '../../../components/organisms/DeviceFields';
 import RecordEditor from '../../../components/organisms/RecordEditor';
-import { showToast } from '../../../helpers/toasts';
 import { useDevice } from '../../../hooks/useCustomers';
 
-const DeviceEditorScreen = ({ navigation, route }) => {
+const DeviceEditorScreen = ({ route }) => {
   const { t } = useTranslation();
   const { id, customerId } = route.params ?? {};
   const record = useDevice(id);
-
-  const save = async (fields) => {
-    await record.save(record.isNew ? { ...fields, customer_id: customerId } : fields);
-    showToast(t('common.saved'));
-    navigation.goBack();
-  };
 
   return (
     <RecordEditor
@@ -23,7 +16,7 @@ const DeviceEditorScreen = ({ navigation, route }) => {
       record={record}
       schema={deviceFields}
       blank={BLANK_DEVICE}
-      onSubmit={save}
+      save={(fields) => record.save(id ? fields : { ...fields, customer_id: customerId })}
     >
       <Section icon="water-boiler" title={t('customers.device.title')}>
         <DeviceFields />

@@ -5,21 +5,14 @@ import Section from '../../../components/molecules/Section';
 import ActivationButton from '../../../components/organisms/ActivationButton';
 import RecordEditor from '../../../components/organisms/RecordEditor';
 import { useFormat } from '../../../context/formatContext';
-import { showToast } from '../../../helpers/toasts';
 import { usePricedService } from '../../../hooks/useSettings';
 
 const BLANK = { name: '', price: '' };
 
-const ServiceEditorScreen = ({ navigation, route }) => {
+const ServiceEditorScreen = ({ route }) => {
   const { t } = useTranslation();
   const { currency } = useFormat();
   const record = usePricedService(route.params?.id);
-
-  const save = async (fields) => {
-    await record.save(fields);
-    showToast(t('common.saved'));
-    navigation.goBack();
-  };
 
   return (
     <RecordEditor
@@ -27,7 +20,6 @@ const ServiceEditorScreen = ({ navigation, route }) => {
       record={record}
       schema={newServiceSchema}
       blank={BLANK}
-      onSubmit={save}
     >
       <Section icon="tag-outline" title={t('settings.priceList.service')}>
         <FormText name="name" label={t('warehouse.name')} />

@@ -10,7 +10,6 @@ import RecordEditor from '../../../components/organisms/RecordEditor';
 import { useFormat } from '../../../context/formatContext';
 import { ROLE_ICONS } from '../../../data/icons';
 import { blameField } from '../../../helpers/refusedField';
-import { showToast } from '../../../helpers/toasts';
 import useSession from '../../../hooks/useSession';
 import { useUser } from '../../../hooks/useUsers';
 import ShareLinkDialog from './ShareLinkDialog';
@@ -21,7 +20,8 @@ const ROLES_BY_FREQUENCY = ['internal', 'external', 'manager'];
 const UserFields = () => {
   const { t } = useTranslation();
   const { currency } = useFormat();
-  const { values } = useFormikContext();
+  const { values, initialValues } = useFormikContext();
+  const hasRate = !isProvider(values) || Boolean(values.hourly_rate || initialValues.hourly_rate);
   const roles = ROLES_BY_FREQUENCY.map((role) => ({
     value: role,
     label: t(`common.role.${role}`),
@@ -37,7 +37,7 @@ const UserFields = () => {
         hint={t(`users.roleHint.${values.role}`)}
         options={roles}
       />
-      {(!isProvider(values) || values.hourly_rate !== '') && (
+      {hasRate && (
         <FormText
           name="hourly_rate"
           label={t('users.hourlyRate')}
@@ -55,15 +55,11 @@ const UserEditorScreen = ({ navigation, route }) => {
   const record = useUser(route.params?.id);
   const [invited, setInvited] = useState(null);
 
-  const save = async (fields) => {
-    const person = await record
+  const save = (fields) =>
+    record
       .save(fields)
       .catch(blameField('email_in_use', 'email'))
       .catch(blameField('last_manager', 'role'));
-    if (record.isNew) return setInvited(person);
-    showToast(t('common.saved'));
-    return navigation.goBack();
-  };
 
   return (
     <RecordEditor
@@ -72,7 +68,8 @@ const UserEditorScreen = ({ navigation, route }) => {
       schema={newUserSchema}
       blank={BLANK}
       submitLabel={t(record.isNew ? 'users.createInvite' : 'common.save')}
-      onSubmit={save}
+      save={save}
+      onCreated={setInvited}
     >
       <UserFields />
       {invited && (

@@ -9,7 +9,6 @@ import ActivationButton from '../../../components/organisms/ActivationButton';
 import RecordEditor from '../../../components/organisms/RecordEditor';
 import { useFormat } from '../../../context/formatContext';
 import { blameField } from '../../../helpers/refusedField';
-import { showToast } from '../../../helpers/toasts';
 import { useStockItemRecord } from '../../../hooks/useWarehouse';
 import MovementButtons from './MovementButtons';
 
@@ -31,7 +30,7 @@ const Stock = ({ item }) => {
   );
 };
 
-const StockItemEditorScreen = ({ navigation, route }) => {
+const StockItemEditorScreen = ({ route }) => {
   const { t } = useTranslation();
   const { currency } = useFormat();
   const record = useStockItemRecord(route.params?.id);
@@ -45,19 +44,13 @@ const StockItemEditorScreen = ({ navigation, route }) => {
     ...(record.isNew && { qty: '' }),
   };
 
-  const save = async (fields) => {
-    await record.save(fields).catch(blameField('sku_in_use', 'sku'));
-    showToast(t('common.saved'));
-    navigation.goBack();
-  };
-
   return (
     <RecordEditor
       title={t(record.isNew ? 'warehouse.new' : 'warehouse.edit')}
       record={record}
       schema={newStockItemSchema}
       blank={blank}
-      onSubmit={save}
+      save={(fields) => record.save(fields).catch(blameField('sku_in_use', 'sku'))}
     >
       <Section icon="package-variant-closed" title={t('warehouse.item')}>
         <FormText name="name" label={t('warehouse.name')} />

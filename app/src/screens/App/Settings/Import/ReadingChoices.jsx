@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { READING_CHOICES } from '../../../../../../domain/schemas/imports.js';
 import Select from '../../../../components/molecules/Select';
 
-const has = (preview, code) => preview.errors.some((error) => error.code === code);
+const has = (preview, ending) => preview.errors.some(({ code }) => code.endsWith(ending));
 
 // A choice is offered only where the file leaves the matter open. An encoding that is not Unicode
 // is a guess, which the sample rows let the user check.
@@ -10,7 +10,7 @@ const IS_OPEN = {
   decimal_mark: (preview) => has(preview, 'ambiguous_number'),
   date_order: (preview) => has(preview, 'ambiguous_date'),
   encoding: (preview) =>
-    has(preview, 'wrong_encoding') || (preview.encoding && !preview.encoding.startsWith('utf')),
+    has(preview, '_encoding') || (preview.encoding && !preview.encoding.startsWith('utf')),
 };
 
 const ReadingChoices = ({ preview, readAs, onChange }) => {
