@@ -1,15 +1,30 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useReducer, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { queries, selectLastAnswer } from '../store/cache/queries';
 import { isTransient } from '../utils/Problem';
 import useKeptFresh from './useKeptFresh';
 
+// A refresh reloads every page, which is too much to do at each change far down a list.
+const FOLLOWED_PAGES = 5;
+
 /** A list that loads page by page. Offline, it is the first page as it was last received. */
 const usePagedList = (request) => {
   const query = queries.endpoints.pages.useInfiniteQuery(request ?? skipToken);
   const lastPage = useSelector((state) => selectLastAnswer(state, request));
-  const refresh = useKeptFresh(query);
+  const refresh = useKeptFresh(query, {
+    onlyOnReturn: query.currentData?.pages.length > FOLLOWED_PAGES,
+  });
+
+  // A list says only once that its end is near, so a call during another fetch is remembered.
+  const [wishes, wishForMore] = useReducer((count) => count + 1, 0);
+  const grantedWishes = useRef(0);
+  const { isFetching, hasNextPage, fetchNextPage } = query;
+  useEffect(() => {
+    if (isFetching || grantedWishes.current === wishes) return;
+    grantedWishes.current = wishes;
+    if (hasNextPage) fetchNextPage();
+  }, [wishes, isFetching, hasNextPage, fetchNextPage]);
 
   // While a search loads, the rows of the one before it stay, so the list does not blink.
   const loaded = request?.params.q && query.isFetching ? query.data : query.currentData;
@@ -26,9 +41,7 @@ const usePagedList = (request) => {
     loading: Boolean(request) && !rows && !error,
     error,
     refresh,
-    hasMore: query.hasNextPage,
-    loadingMore: query.isFetchingNextPage,
-    loadMore: () => query.hasNextPage && !query.isFetching && query.fetchNextPage(),
+    loadMore: wishForMore,
   };
 };
 
