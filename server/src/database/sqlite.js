@@ -1,23 +1,17 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { SqliteAdapter, SqliteDialect } from 'kysely';
 import { OperatorError } from '../operatorError.js';
+import { LOCK_WAIT_MS, TwoLaneDriver } from './sqliteDriver.js';
 
 // better-sqlite3 13 ships its binaries but needs Node 22.
 const DRIVER = parseInt(process.versions.node) < 22 ? 'better-sqlite3-node20' : 'better-sqlite3';
 const CACHED_STATEMENTS = 500;
 // The system's file cache holds the rest.
 const PAGE_CACHE_KIB = 4096;
-const LOCK_WAIT_MS = 30_000;
-
-class Driver extends SqliteDriver {
-  // A deferred transaction that turns into a write fails at once if another process has written.
-  async beginTransaction(connection, { accessMode }) {
-    const begin = accessMode === 'read only' ? 'begin' : 'begin immediate';
-    await connection.executeQuery(CompiledQuery.raw(begin));
-  }
-}
+// Long enough for another process's ordinary write, and too short to be felt.
+const BLOCKING_WAIT_MS = 5;
 
 class Adapter extends SqliteAdapter {
   // Kysely would otherwise leave a failed migration half applied.
@@ -87,18 +81,24 @@ const loadDriver = () => {
   }
 };
 
-export const sqliteDialect = (dataDir) => {
-  const Database = loadDriver();
-  const file = dataDir ? createPrivateFile(dataDir) : ':memory:';
+const connect = (Database, file) => {
   const database = new Database(file, { timeout: LOCK_WAIT_MS });
   database.pragma('journal_mode = WAL');
   // In WAL mode the default does not sync each commit.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
-  const config = { database: withStatementCache(database) };
-  return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new Driver(config),
+  database.pragma(`busy_timeout = ${BLOCKING_WAIT_MS}`);
+  return withStatementCache(database);
+};
+
+export const sqliteDialect = (dataDir) => {
+  const Database = loadDriver();
+  // A database in memory cannot be opened twice.
+  const files = dataDir ? Array(2).fill(createPrivateFile(dataDir)) : [':memory:'];
+  const connections = files.map((file) => connect(Database, file));
+  return Object.assign(new SqliteDialect({}), {
+    createDriver: () => new TwoLaneDriver(...connections),
     createAdapter: () => new Adapter(),
   });
 };
