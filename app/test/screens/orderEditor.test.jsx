@@ -134,7 +134,7 @@ test('an edit leaves alone what someone else changed meanwhile', async () => {
     priority: 'urgent',
     description: 'No heating either',
   });
-  await screen.findByText('No heating either');
+  await screen.findAllByText('No heating either');
   await tap(/^Edit/);
   expect(await screen.findByRole('radio', { name: 'Urgent' })).toBeChecked();
 });

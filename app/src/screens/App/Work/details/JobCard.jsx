@@ -13,13 +13,37 @@ import theme from '../../../../themes/theme';
 import { useOrderContext } from '../orderContext';
 import JobDetails from './JobDetails';
 
-/** What a technician needs at the door. A tap unfolds everything else about the job. */
-const JobCard = () => {
+const JobFacts = () => {
   const { t } = useTranslation();
   const { order } = useOrderContext();
-  const [isUnfolded, setUnfolded] = useState(false);
   const { device } = order;
   const warranty = device.warranty_end && t(`common.warranty.${order.warranty_status}`);
+  return (
+    <View style={styles.facts}>
+      <Text bold numberOfLines={3}>
+        {order.description}
+      </Text>
+      <Fact icon="map-marker" text={siteAddress(order)} />
+      {Boolean(device.access_note) && <Fact icon="key" text={device.access_note} lines={3} />}
+      <Fact
+        icon={DEVICE_ICONS[device.type]}
+        text={[deviceName(device), warranty].filter(Boolean).join(' · ')}
+      />
+    </View>
+  );
+};
+
+/** The job at a glance. Where it `unfolds`, a tap shows everything else about it. */
+const JobCard = ({ unfolds }) => {
+  const { t } = useTranslation();
+  const [isUnfolded, setUnfolded] = useState(false);
+  if (!unfolds) {
+    return (
+      <View style={styles.card}>
+        <JobFacts />
+      </View>
+    );
+  }
   return (
     <>
       <Touchable
@@ -33,17 +57,7 @@ const JobCard = () => {
             {t('work.job.hideDetails')}
           </Text>
         ) : (
-          <View style={styles.facts}>
-            <Text bold numberOfLines={3}>
-              {order.description}
-            </Text>
-            <Fact icon="map-marker" text={siteAddress(order)} />
-            {Boolean(device.access_note) && <Fact icon="key" text={device.access_note} lines={3} />}
-            <Fact
-              icon={DEVICE_ICONS[device.type]}
-              text={[deviceName(device), warranty].filter(Boolean).join(' · ')}
-            />
-          </View>
+          <JobFacts />
         )}
         <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} />
       </Touchable>
@@ -59,8 +73,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingLeft: space.lg,
     padding: space.md,
+    paddingLeft: space.lg,
     borderRadius: theme.radius.md,
     backgroundColor: colors.surface,
     boxShadow: theme.shadow,

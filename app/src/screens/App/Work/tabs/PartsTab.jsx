@@ -35,7 +35,7 @@ const PartsTab = () => {
 
   return (
     <TabBody>
-      {!hasSidePanel && <JobCard />}
+      {!hasSidePanel && <JobCard unfolds />}
       {mayAdd && (
         <AddFromCatalog
           kind="parts"

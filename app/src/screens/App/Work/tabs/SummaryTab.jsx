@@ -5,6 +5,7 @@ import Text from '../../../../components/atoms/Text';
 import Section from '../../../../components/molecules/Section';
 import OrderStatement from '../../../../components/organisms/OrderStatement';
 import AssignmentSection from '../details/AssignmentSection';
+import JobCard from '../details/JobCard';
 import JobDetails from '../details/JobDetails';
 import { useOrderContext } from '../orderContext';
 import TabBody from './TabBody';
@@ -26,9 +27,10 @@ const WorkNoteSection = () => {
 
 const SummaryTab = () => {
   const { t } = useTranslation();
-  const { order, manager, hasSidePanel, openDialog } = useOrderContext();
+  const { order, isMine, manager, hasSidePanel, openDialog } = useOrderContext();
   return (
     <TabBody>
+      {!hasSidePanel && !(isMine && isOpen(order)) && <JobCard />}
       {manager && <AssignmentSection />}
       <WorkNoteSection />
       <Section icon="calculator" title={t('work.totals.title')}>
