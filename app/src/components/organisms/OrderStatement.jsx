@@ -1,62 +1,43 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LINE_FIELDS, LINE_KINDS } from '../../../../domain/lines.js';
+import { LINE_KINDS } from '../../../../domain/lines.js';
 import { subtotalsByKind } from '../../../../domain/totals.js';
 import { useFormat } from '../../context/formatContext';
-import { lineArithmetic, lineName } from '../../helpers/lineText';
 import theme from '../../themes/theme';
-import Text from '../atoms/Text';
 import AmountRow from '../molecules/AmountRow';
+import StatementLines from './StatementLines';
 
-/** An order's lines and totals. `withFormula` also shows how each total comes about. */
-const OrderStatement = ({ order, withFormula, withoutTotal }) => {
+/** An order's lines, and its totals with how each comes about. */
+const OrderStatement = ({ order }) => {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { money } = format;
+  const { money, number } = useFormat();
   const terms = subtotalsByKind(order);
-  const rate = format.number(order.vat_rate);
-  const lines = LINE_KINDS.flatMap((kind) => order[kind].map((line) => ({ kind, line })));
-  const formula = withFormula && {
-    subtotal: LINE_KINDS.map((kind) => `${t(`work.tabs.${kind}`)} ${money(terms[kind])}`).join(
-      ' + ',
-    ),
-    ...(!order.is_warranty && {
-      vat: `${money(order.subtotal)} × ${rate}%`,
-      total: `${money(order.subtotal)} + ${money(order.vat)}`,
-    }),
-  };
+  const rate = number(order.vat_rate);
+  const [subtotal, vat, total] = [order.subtotal, order.vat, order.total].map(money);
 
   return (
     <View style={styles.rows}>
-      {lines.map(({ kind, line }) => (
-        <AmountRow
-          key={line.id}
-          label={lineName(kind, line, t)}
-          aside={lineArithmetic(kind, line, format)}
-          amount={money(line[LINE_FIELDS[kind].amount])}
-        />
-      ))}
-      {lines.length === 0 && <Text color="muted">{t('work.totals.noLines')}</Text>}
+      <StatementLines order={order} />
       <View style={styles.rule} />
       <AmountRow
         label={t('work.totals.subtotal')}
-        detail={formula?.subtotal}
-        amount={money(order.subtotal)}
+        detail={LINE_KINDS.map((kind) => `${t(`work.tabs.${kind}`)} ${money(terms[kind])}`).join(
+          ' + ',
+        )}
+        amount={subtotal}
       />
       <AmountRow
         label={order.is_warranty ? t('work.totals.vat') : t('work.totals.vatAt', { rate })}
-        detail={formula?.vat}
-        amount={money(order.vat)}
+        detail={!order.is_warranty && `${subtotal} × ${rate}%`}
+        amount={vat}
       />
-      {!withoutTotal && <View style={styles.rule} />}
-      {!withoutTotal && (
-        <AmountRow
-          isTotal
-          label={t('work.totals.total')}
-          detail={order.is_warranty ? t('work.totals.warrantyReason') : formula?.total}
-          amount={money(order.total)}
-        />
-      )}
+      <View style={styles.rule} />
+      <AmountRow
+        isTotal
+        label={t('work.totals.total')}
+        detail={order.is_warranty ? t('work.totals.warrantyReason') : `${subtotal} + ${vat}`}
+        amount={total}
+      />
     </View>
   );
 };

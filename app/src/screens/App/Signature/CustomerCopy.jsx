@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { siteAddress } from '../../../../../domain/devices.js';
 import Button from '../../../components/atoms/Button';
 import Text from '../../../components/atoms/Text';
-import OrderStatement from '../../../components/organisms/OrderStatement';
+import HintedScroll from '../../../components/molecules/HintedScroll';
+import StatementLines from '../../../components/organisms/StatementLines';
 import WorkNoteDialog from '../../../components/organisms/WorkNoteDialog';
 import { useFormat } from '../../../context/formatContext';
 import { deviceName } from '../../../helpers/deviceName';
@@ -19,13 +20,7 @@ const CustomerCopy = ({ order, onSaveNote }) => {
   const { customer, device } = order;
   return (
     <View style={styles.card}>
-      <ScrollView
-        tabIndex={0}
-        persistentScrollbar
-        nestedScrollEnabled
-        style={styles.scroller}
-        contentContainerStyle={styles.content}
-      >
+      <HintedScroll style={styles.scroller} contentContainerStyle={styles.content}>
         <View>
           <Text bold>{customer.name}</Text>
           <Text variant="small" color="muted">
@@ -33,7 +28,7 @@ const CustomerCopy = ({ order, onSaveNote }) => {
           </Text>
         </View>
         {Boolean(order.work_note) && <Text>{order.work_note}</Text>}
-        <OrderStatement order={order} withoutTotal />
+        <StatementLines order={order} />
         {!order.work_note && onSaveNote && (
           <Button
             kind="text"
@@ -42,7 +37,7 @@ const CustomerCopy = ({ order, onSaveNote }) => {
             onPress={() => setWritingNote(true)}
           />
         )}
-      </ScrollView>
+      </HintedScroll>
       <View accessible style={[layoutStyles.row, styles.total]}>
         <View style={layoutStyles.fill}>
           <Text bold color="onDark" maxFontSizeMultiplier={1.3}>
@@ -51,7 +46,7 @@ const CustomerCopy = ({ order, onSaveNote }) => {
           <Text variant="caption" color="onDarkMuted" maxFontSizeMultiplier={1.3}>
             {order.is_warranty
               ? t('signature.warranty')
-              : t('signature.includesVat', { vat: money(order.vat) })}
+              : t('signature.plusVat', { subtotal: money(order.subtotal), vat: money(order.vat) })}
           </Text>
         </View>
         <Text variant="figure" color="onDark" maxFontSizeMultiplier={1.3}>
@@ -75,7 +70,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: theme.shadow,
   },
-  scroller: { flexGrow: 1, height: theme.touch * 2 },
+  scroller: { flexGrow: 1, minHeight: theme.touch * 2 },
   content: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   total: {
     paddingHorizontal: space.lg,

@@ -34,7 +34,7 @@ const SummaryTab = () => {
       {manager && <AssignmentSection />}
       <WorkNoteSection />
       <Section icon="calculator" title={t('work.totals.title')}>
-        <OrderStatement order={order} withFormula />
+        <OrderStatement order={order} />
       </Section>
       {isOpen(order) && !order.hold_reason && (
         <Button
