@@ -36,6 +36,8 @@ export const createAppStore = ({
   configureStore({
     reducer,
     devTools: false,
+    // By default, query updates wait for an animation frame, which a hidden tab never gets.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
     middleware: (defaults) =>
       defaults({
         // These development checks walk the whole state, thousands of stock items, at every action.

@@ -21,7 +21,3 @@ beforeEach(async () => {
   switchNetwork(true);
   await AsyncStorage.clear();
 });
-
-// As the last screen unmounts, the store asks for one more animation frame. It must not come
-// after Jest has taken the environment down.
-afterAll(() => new Promise((resolve) => setTimeout(resolve, 50)));
