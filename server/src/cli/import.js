@@ -18,7 +18,7 @@ const refusal = ({ errors, error_count: count }) => {
   const more = count > errors.length ? [`and ${count - errors.length} more`] : [];
   const lines = ['Nothing was imported.', ...errors.map(describeError), ...more];
   if (errors.some(({ code }) => code.startsWith('ambiguous'))) {
-    lines.push('--decimal-mark and --date-order say how the whole file is to be read.');
+    lines.push('--decimal-mark, --date-order and --encoding say how the whole file is to be read.');
   }
   return new OperatorError(lines.join('\n  '));
 };

@@ -55,7 +55,7 @@ export const importOptions = () => [
   ...Object.entries({
     decimal_mark: 'what stands before the decimals, where the file does not show it',
     date_order: 'how to read 01/02/2024, where the file does not show it',
-    encoding: 'for a file that is neither Unicode nor Western European',
+    encoding: 'the code page of a file that is not Unicode',
   }).map(([name, description]) =>
     option(`--${name.replace('_', '-')} <choice>`, description).choices(READING_CHOICES[name]),
   ),

@@ -55,9 +55,26 @@ for (const [form, content] of Object.entries(SAVED_AS)) {
 
 test('a short Windows file keeps its ñ, and so does one whose first accent comes late', () => {
   const filler = `${'x'.repeat(150)},1\n`.repeat(3000);
-  for (const text of ['name,price\nMuñoz,1\n', `name,price\n${filler}Muñoz,1\n`]) {
-    assert.equal(valuesOf('services', iconv.encode(text, 'windows-1252')).at(-1).name, 'Muñoz');
+  for (const text of ['', filler].map((rows) => `name,price\n${rows}Revisión de José Muñoz,1\n`)) {
+    assert.equal(
+      valuesOf('services', iconv.encode(text, 'windows-1252')).at(-1).name,
+      'Revisión de José Muñoz',
+    );
   }
+});
+
+test('a Cyrillic Windows file is read, a Polish one is asked about, and ASCII is UTF-8', () => {
+  const file = (names, encoding) =>
+    iconv.encode(`name;address\n${names.map((name) => `${name};${name} 1`).join('\n')}`, encoding);
+  const russian = file(['Иван Петров', 'Ольга Смирнова'], 'windows-1251');
+  assert.equal(valuesOf('customers', russian)[0].name, 'Иван Петров');
+
+  const polish = file(['Paweł Dąbrowski', 'Łucja Wiśniewska', 'Michał Zieliński'], 'windows-1250');
+  const [{ code, params }] = read('customers', polish).summary.errors;
+  assert.equal(code, 'ambiguous_encoding');
+  assert.deepEqual(params, { other: 'Paweł', western: 'Pawe³', encoding: 'windows-1250' });
+
+  assert.equal(read('services', 'name,price\nFlush,1').summary.encoding, 'utf-8');
 });
 
 test('another code page is read when it is named', () => {
