@@ -9,6 +9,3 @@ export const LINE_FIELDS = {
 };
 
 export const LINE_KINDS = Object.keys(LINE_FIELDS);
-
-export const countLines = (order) =>
-  LINE_KINDS.reduce((count, kind) => count + order[kind].length, 0);

@@ -1,4 +1,4 @@
-export const OPEN_STATUSES = ['draft', 'assigned', 'in_progress'];
+const OPEN_STATUSES = ['draft', 'assigned', 'in_progress'];
 export const ORDER_STATUSES = [...OPEN_STATUSES, 'completed', 'cancelled'];
 export const PRIORITIES = ['normal', 'urgent'];
 
