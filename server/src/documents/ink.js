@@ -1,13 +1,16 @@
 // Anything fainter, out of 255, is an edge or a smudge and does not count as ink.
 const FAINTEST_INK = 64;
+const LIGHTEST_INK_GREY = 255 - FAINTEST_INK;
 const BACKGROUND_SAMPLES = 257;
+// Even steps would all land in one column of an image whose height is a multiple of their number.
+const SAMPLE_STEP = (Math.sqrt(5) - 1) / 2;
 
 /** The position of a pixel that has the image's commonest colour. */
 const findBackground = (pixels) => {
   const counts = new Map();
   let commonest = 0;
   for (let sample = 0; sample < BACKGROUND_SAMPLES; sample += 1) {
-    const at = Math.floor((sample * pixels.length) / BACKGROUND_SAMPLES);
+    const at = Math.floor(((sample * SAMPLE_STEP) % 1) * pixels.length);
     counts.set(pixels[at], (counts.get(pixels[at]) ?? 0) + 1);
     if (counts.get(pixels[at]) > counts.get(pixels[commonest])) commonest = at;
   }
@@ -35,9 +38,20 @@ const nextMark = (pixels, paper, from) => {
 
 const countMarked = (marks) => marks.reduce((count, mark) => count + mark, 0);
 
+const longestRun = (marks) => {
+  let longest = 0;
+  let run = 0;
+  for (const mark of marks) {
+    run = mark ? run + 1 : 0;
+    longest = Math.max(longest, run);
+  }
+  return longest;
+};
+
 /**
  * Separates ink from paper in RGBA pixels, whatever their colours. Gives the image as `grey` on
- * white, the number of `columns` and `rows` that hold ink, and the ink's `bounds`.
+ * white, the number of `columns` and `rows` that hold ink, the `longestRun` of either, the ink's
+ * usual `thickness`, and its `bounds`.
  */
 export const findInk = (rgba, { width, height }) => {
   const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, width * height);
@@ -46,6 +60,8 @@ export const findInk = (rgba, { width, height }) => {
   const grey = Buffer.alloc(pixels.length, 255);
   const columns = new Uint8Array(width);
   const rows = new Uint8Array(height);
+  let area = 0;
+  let edges = 0;
 
   for (
     let at = nextMark(pixels, paper, 0);
@@ -57,6 +73,9 @@ export const findInk = (rgba, { width, height }) => {
     if (strength >= FAINTEST_INK) {
       columns[at % width] = 1;
       rows[Math.floor(at / width)] = 1;
+      area += 1;
+      if (at === 0 || grey[at - 1] > LIGHTEST_INK_GREY) edges += 1;
+      if (at < width || grey[at - width] > LIGHTEST_INK_GREY) edges += 1;
     }
   }
 
@@ -66,6 +85,8 @@ export const findInk = (rgba, { width, height }) => {
     grey,
     columns: countMarked(columns),
     rows: countMarked(rows),
+    longestRun: Math.max(longestRun(columns), longestRun(rows)),
+    thickness: area / edges,
     bounds: {
       left,
       top,

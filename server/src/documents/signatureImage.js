@@ -23,11 +23,20 @@ const decode = async (bytes) => {
   }
 };
 
+// A dot of any size measures 2.5 thicknesses, and two whose rows meet twice that.
+const SHORTEST_STROKE_IN_THICKNESSES = 6;
+const WIDEST_TAP_SHARE = 1 / 4;
+
+/** The app leaves its pen's width out of the reach. In an image, fat or many taps reach far too. */
+const isOnlyTaps = ({ longestRun, thickness }, width) =>
+  longestRun < Math.min(thickness * SHORTEST_STROKE_IN_THICKNESSES, width * WIDEST_TAP_SHARE);
+
 const extractInk = async (bytes) => {
   const { data, info } = await decode(bytes);
-  const { grey, columns, rows, bounds } = findInk(data, info);
-  if (!isRealInk({ columns, rows, width: info.width })) throw new Problem('signature_blank');
-  return greyPng(grey, info.width, bounds);
+  const { width } = info;
+  const ink = findInk(data, info);
+  if (!isRealInk({ ...ink, width }) || isOnlyTaps(ink, width)) throw new Problem('signature_blank');
+  return greyPng(ink.grey, width, ink.bounds);
 };
 
 // Images take turns, since a decoded one is up to 16 MB and several at once are no quicker.

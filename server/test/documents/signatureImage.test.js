@@ -52,6 +52,22 @@ describe('a signature image', () => {
     assert.deepEqual([width, height], [450, 201]);
   });
 
+  it('counts with a marker’s strokes, and with the least that the app lets through', async () => {
+    const dash = (left) => Array.from({ length: 31 }, (_, step) => [(left + step) / 900, 0.5]);
+    await readSignature(await signed({ width: 300, height: 100, radius: 9 }).png().toBuffer());
+    await readSignature(
+      await drawPoints([100, 200, 300].flatMap(dash), { radius: 2.5 }).png().toBuffer(),
+    );
+  });
+
+  it('is not inverted by a line down its edge, whatever its height', async () => {
+    const edge = Array.from({ length: 514 }, (_, step) => [0.003, step / 514]);
+    for (const height of [256, 257, 514]) {
+      const drawn = drawPoints([...edge, ...scribble()], { paper: WHITE, height });
+      assert.ok((await darkShare(await readSignature(await drawn.png().toBuffer()))) < 0.15);
+    }
+  });
+
   it('is stored the same way each time', async () => {
     const png = await signaturePng();
     assert.deepEqual(await readSignature(png), await readSignature(png));
@@ -63,6 +79,9 @@ describe('a signature image', () => {
     'all black': () => drawPoints([], { paper: BLACK }),
     'one tap': () => drawPoints([[0.5, 0.5]], { radius: 6 }),
     'taps far apart': () => drawPoints([0.1, 0.5, 0.9].map((at) => [at, at])),
+    'one fat tap': () => drawPoints([[0.5, 0.5]], { radius: 40 }),
+    'a tap on a small pad': () => drawPoints([[0.5, 0.5]], { radius: 12, width: 300, height: 150 }),
+    'many taps': () => drawPoints([1, 2, 3, 4, 5, 6, 7, 8, 9].map((at) => [at / 10, at / 10])),
     'invisible ink': () => signed({ ink: [0, 0, 0, 0] }),
     'ink too faint to see': () => signed({ ink: [250, 250, 250, 255], paper: WHITE }),
     'a single pixel': () => drawPoints([], { width: 1, height: 1, paper: BLACK }),
