@@ -40,13 +40,13 @@ const anyCompany = (db) => db.selectFrom('companies').select('id').limit(1).exec
 
 export const foundingInvite = async (db) => ((await anyCompany(db)) ? null : issueInvite(db, null));
 
-/** The live invite behind a token, with its user's `email`, `name` and `company_name`. */
+/** The live invite behind a token, with its user's `email`, `name`, `company_id` and `company_name`. */
 export const findInvite = async (db, token) => {
   const invite = await db
     .selectFrom('invites')
     .leftJoin('users', 'users.id', 'invites.user_id')
     .leftJoin('companies', 'companies.id', 'users.company_id')
-    .select(['token_hash', 'user_id', 'email', 'users.name', 'active'])
+    .select(['token_hash', 'user_id', 'company_id', 'email', 'users.name', 'active'])
     .select('companies.name as company_name')
     .where('token_hash', '=', hashToken(token))
     .where('expires_at', '>', daysFromNow(0))

@@ -1,6 +1,6 @@
 import { findVisible } from '../access/visibility.js';
 import { foundCompany, presentCompany } from '../company/company.js';
-import { update } from '../database/writes.js';
+import { update, writeForCompany } from '../database/writes.js';
 import { invalidField, Problem } from '../problem.js';
 import { findUserByEmail, presentUser, userSearchColumns } from '../users/users.js';
 import { findInvite, revokeInvites } from './invites.js';
@@ -31,11 +31,7 @@ export const signIn = async (db, { email, password }) => {
 
 /** Sets the password. `keptToken` is the one sign-in that outlives it. */
 const setPassword = async (db, user, passwordHash, keptToken) => {
-  await update({ db }, 'users', user.id, {
-    password_hash: passwordHash,
-    name: user.name,
-    ...userSearchColumns(user),
-  });
+  await update({ db }, 'users', user.id, { password_hash: passwordHash });
   await endSessionsOf(db, user.id, keptToken);
   await forgetFailures(db, user.email);
 };
@@ -45,16 +41,20 @@ export const acceptInvite = async (db, input) => {
   const email = invite.email ?? input.email;
   if (!email) throw invalidField('email', 'required');
   const passwordHash = await hashPassword(input.password);
-  return db.transaction().execute(async (trx) => {
+  const accept = async (trx) => {
     // Of two requests with one link, only the first finds it here.
     const revoked = await revokeInvites(trx, invite.user_id);
     if (!revoked.includes(invite.token_hash)) throw new Problem('invalid_invite');
     if (!invite.user_id) await foundCompany(trx, email);
     const invited = await findUserByEmail(trx, email);
     const user = { ...invited, name: input.name ?? invited.name, password_hash: passwordHash };
+    await update({ db: trx }, 'users', user.id, { name: user.name, ...userSearchColumns(user) });
     await setPassword(trx, user, passwordHash);
     return signedIn(trx, user);
-  });
+  };
+  return invite.company_id
+    ? writeForCompany(db, invite.company_id, (tx) => accept(tx.db))
+    : db.transaction().execute(accept);
 };
 
 export const changePassword = async (context, input, token) => {
@@ -64,8 +64,8 @@ export const changePassword = async (context, input, token) => {
     throw invalidField('current_password', 'wrong_password');
   }
   const passwordHash = await hashPassword(input.password);
-  await db.transaction().execute(async (trx) => {
-    await revokeInvites(trx, user.id);
-    await setPassword(trx, user, passwordHash, token);
+  await writeForCompany(db, context.company.id, async (tx) => {
+    await revokeInvites(tx.db, user.id);
+    await setPassword(tx.db, user, passwordHash, token);
   });
 };

@@ -11,7 +11,9 @@ const FAILURES = [
 const LOST_CONNECTION = /^(Connection terminated|timeout exceeded|Client has encountered)/;
 
 /** The problem code for a database's error, where there is a better one than a server error. */
-export const databaseFailureCode = (error) =>
-  LOST_CONNECTION.test(error.message)
-    ? 'database_unavailable'
-    : FAILURES.find(([, pattern]) => pattern.test(error.code))?.[0];
+export const databaseFailureCode = (error) => {
+  if (LOST_CONNECTION.test(error.message)) return 'database_unavailable';
+  // On PostgreSQL, two companies can invite one address at the same moment.
+  if (error.constraint === 'users_email_key') return 'email_in_use';
+  return FAILURES.find(([, pattern]) => pattern.test(error.code))?.[0];
+};

@@ -1,7 +1,7 @@
 import { newUserSchema, userChangeSchema } from '../../../domain/schemas/accounts.js';
 import { directoryQuery } from '../../../domain/schemas/lists.js';
 import { assertActive } from '../access/visibility.js';
-import { inviteUrl, issueInvite, reissueInvite } from '../accounts/invites.js';
+import { inviteUrl, issueInvite, reissueInvite, revokeInvites } from '../accounts/invites.js';
 import { once } from '../database/retries.js';
 import { openOrdersWhere } from '../orders/orderList.js';
 import { changeUser, getUser, insertUser, listUsers } from './users.js';
@@ -43,10 +43,14 @@ export default [
     access: 'manager',
     summary: 'Changes, deactivates or reactivates a person, and lists their open orders',
     body: userChangeSchema,
-    write: async (tx, { id, body }) => ({
-      ...(await changeUser(tx, id, body)),
-      open_orders: await openOrdersWhere(tx, 'assignee_id', id),
-    }),
+    record: (tx, { id }) => getUser(tx, id),
+    write: async (tx, { id, body }) => {
+      const before = await getUser(tx, id);
+      const user = await changeUser(tx, id, body);
+      // The links went to the old address, which may be a stranger's.
+      if (user.email !== before.email) await revokeInvites(tx.db, id);
+      return { ...user, open_orders: await openOrdersWhere(tx, 'assignee_id', id) };
+    },
   },
   {
     route: 'POST /users/:id/invite',

@@ -171,3 +171,33 @@ test('the database holds no password and no token', async () => {
   for (const secret of [PASSWORD, manager.token, tokenOf(invite_url)])
     assert.ok(!stored.includes(secret));
 });
+
+test('correcting an e-mail address ends the link that went to the wrong one', async () => {
+  const { manager } = await newFirm();
+  const { id, invite_url } = await manager.post('/users', newPerson());
+  await manager.patch(`/users/${id}`, { name: 'Renamed' });
+  await anyone.post('/auth/invite', { token: tokenOf(invite_url) });
+
+  await manager.patch(`/users/${id}`, { email: sampleEmail() });
+
+  await refusal(acceptInvite(server.url, invite_url), 400, 'invalid_invite');
+});
+
+test('a manager’s open screens learn that an invite was accepted', async () => {
+  const { manager } = await newFirm();
+  const { invite_url } = await manager.post('/users', newPerson());
+  const { cursor } = await manager.get('/sync');
+  await acceptInvite(server.url, invite_url);
+  assert.equal((await manager.get(`/sync?cursor=${cursor}`)).changed, true);
+});
+
+test('of two companies that invite one address at once, one hears that it is in use', async () => {
+  const firms = [await newFirm(), await newFirm()];
+  for (let round = 0; round < 10; round += 1) {
+    const person = newPerson();
+    const replies = await Promise.all(
+      firms.map(({ manager }) => manager.call('POST', '/users', person)),
+    );
+    assert.deepEqual(replies.map(({ body }) => body.code).sort(), ['email_in_use', undefined]);
+  }
+});
