@@ -63,7 +63,8 @@ export const filtered = (query, filters) =>
 /** Folded words hold only letters and digits, so none can act as a wildcard. */
 export const searched = (query, table, text) => {
   if (text === undefined) return query;
-  const words = searchWords(text);
+  // One character can fold to several words, and SQLite takes only so many conditions.
+  const words = [...new Set(searchWords(text))];
   if (words.length === 0) return query.where(sql.lit(false));
   return filtered(
     query,

@@ -59,3 +59,8 @@ test('search follows a change of name, in any script and in one company only', a
   assert.deepEqual(await found('"ЕТРОВ" ан*'), [order.id, order.customer_id]);
   assert.deepEqual(await found('𐐀𐐁𐐂 OR NEAR(петров)'), []);
 });
+
+test('a search whose characters fold to hundreds of words is answered', async () => {
+  const { manager } = await newFirm();
+  assert.deepEqual(await everyPage(manager, '/orders', { q: 'ﷺ'.repeat(200) }), []);
+});
