@@ -9,9 +9,10 @@ export const isCalendarDate = (text) =>
   !Number.isNaN(Date.parse(text)) &&
   dateAt(Date.parse(text)) === text;
 
+/** By name only: some engines take an offset such as `+02:00`, and others then fail on it. */
 export const isTimeZone = (name) => {
   try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+    return /^[a-z]/i.test(name) && Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
   } catch {
     return false;
   }

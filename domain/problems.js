@@ -12,6 +12,7 @@ export const PROBLEMS = {
   deactivated: 'Your account has been deactivated',
   forbidden: 'Your role does not allow this',
   not_found: 'Not found, or no longer yours to see',
+  no_service_record: 'Only a completed order has a service record',
   id_in_use: 'This id was already used for something else',
   email_in_use: 'This e-mail address is already in use',
   sku_in_use: 'Another item already has the SKU {{sku}}',
@@ -40,6 +41,7 @@ export const PROBLEMS = {
 export const FIELD_PROBLEMS = {
   required: 'Required',
   unknown_field: 'Not a field of this request',
+  read_only: 'This request cannot change it',
   not_text: 'Must be text',
   too_long: 'At most {{max}} characters',
   too_short: 'At least {{min}} characters',

@@ -7,6 +7,7 @@ import {
   flag,
   id,
   name,
+  omissible,
   optional,
   password,
   price,
@@ -41,6 +42,6 @@ const userFields = object({
   hourly_rate: optional(price()),
 });
 
-export const newUserSchema = userFields.shape({ id: id() });
+export const newUserSchema = userFields.shape({ id: omissible(id()) });
 
-export const userChangeSchema = userFields.partial().shape({ active: flag() });
+export const userChangeSchema = userFields.partial().shape({ active: omissible(flag()) });

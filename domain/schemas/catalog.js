@@ -3,11 +3,11 @@ import { MANUAL_MOVEMENT_REASONS } from '../stock.js';
 import {
   blankable,
   choice,
-  filter,
   flag,
   id,
   name,
   note,
+  omissible,
   optional,
   price,
   required,
@@ -19,9 +19,9 @@ import { faultIn } from './validate.js';
 
 const serviceFields = object({ name: required(name()), price: required(price()) });
 
-export const newServiceSchema = serviceFields.shape({ id: id() });
+export const newServiceSchema = serviceFields.shape({ id: omissible(id()) });
 
-export const serviceChangeSchema = serviceFields.partial().shape({ active: flag() });
+export const serviceChangeSchema = serviceFields.partial().shape({ active: omissible(flag()) });
 
 const stockItemFields = object({
   sku: required(name()),
@@ -32,14 +32,17 @@ const stockItemFields = object({
 });
 
 /** `qty` is the opening stock, booked as a receipt. */
-export const newStockItemSchema = stockItemFields.shape({ id: id(), qty: optional(stockLevel()) });
+export const newStockItemSchema = stockItemFields.shape({
+  id: omissible(id()),
+  qty: optional(stockLevel()),
+});
 
-export const stockItemChangeSchema = stockItemFields.partial().shape({ active: flag() });
+export const stockItemChangeSchema = stockItemFields.partial().shape({ active: omissible(flag()) });
 
-export const stockQuery = directoryQuery.shape({ low: filter(flag()) });
+export const stockQuery = directoryQuery.shape({ low: omissible(flag()) });
 
 export const newMovementSchema = object({
-  id: id(),
+  id: omissible(id()),
   delta: required(stockDelta()),
   reason: required(choice(MANUAL_MOVEMENT_REASONS)),
   note: blankable(note()),

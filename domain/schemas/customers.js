@@ -6,11 +6,11 @@ import {
   choice,
   date,
   email,
-  filter,
   flag,
   id,
   name,
   note,
+  omissible,
   optional,
   required,
 } from './fields.js';
@@ -23,9 +23,9 @@ const customerFields = object({
   email: optional(email()),
 });
 
-export const newCustomerSchema = customerFields.shape({ id: id() });
+export const newCustomerSchema = customerFields.shape({ id: omissible(id()) });
 
-export const customerChangeSchema = customerFields.partial().shape({ active: flag() });
+export const customerChangeSchema = customerFields.partial().shape({ active: omissible(flag()) });
 
 export const deviceFields = object({
   type: required(choice(DEVICE_TYPES)),
@@ -38,8 +38,11 @@ export const deviceFields = object({
   access_note: blankable(note()),
 });
 
-export const newDeviceSchema = deviceFields.shape({ id: id(), customer_id: required(id()) });
+export const newDeviceSchema = deviceFields.shape({
+  id: omissible(id()),
+  customer_id: required(id()),
+});
 
-export const deviceChangeSchema = deviceFields.partial().shape({ active: flag() });
+export const deviceChangeSchema = deviceFields.partial().shape({ active: omissible(flag()) });
 
-export const deviceQuery = directoryQuery.shape({ customer_id: filter(id()) });
+export const deviceQuery = directoryQuery.shape({ customer_id: omissible(id()) });

@@ -43,8 +43,8 @@ export const optional = (schema) => filled(schema).nullable();
 /** Text that may be left out, and is `''` when emptied. */
 export const blankable = (schema) => schema.transform((value) => value ?? '');
 
-/** A query parameter, where a blank is the same as none. */
-export const filter = (schema) => schema.transform(blankAs(undefined));
+/** May be left out, and `null` or a blank says the same. */
+export const omissible = (schema) => filled(schema).transform((value) => value ?? undefined);
 
 const lengthProblem = (value, max, min = 0) => {
   if (typeof value !== 'string') return fieldProblem('not_text');

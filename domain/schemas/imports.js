@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { choice, filter, flag } from './fields.js';
+import { choice, flag, omissible } from './fields.js';
 
 export const IMPORT_KINDS = ['customers', 'stock', 'services'];
 
@@ -21,8 +21,8 @@ export const READING_CHOICES = {
 };
 
 export const importQuery = object({
-  preview: filter(flag()),
-  decimal_mark: filter(choice(READING_CHOICES.decimal_mark)),
-  date_order: filter(choice(READING_CHOICES.date_order)),
-  encoding: filter(choice(READING_CHOICES.encoding)),
+  preview: omissible(flag()),
+  decimal_mark: omissible(choice(READING_CHOICES.decimal_mark)),
+  date_order: omissible(choice(READING_CHOICES.date_order)),
+  encoding: omissible(choice(READING_CHOICES.encoding)),
 });

@@ -6,7 +6,6 @@ import {
   choice,
   date,
   filled,
-  filter,
   flag,
   id,
   idList,
@@ -15,6 +14,7 @@ import {
   lineQuantity,
   name,
   note,
+  omissible,
   optional,
   price,
   required,
@@ -29,15 +29,15 @@ const orderFields = object({
   priority: filled(choice(PRIORITIES)),
   due_date: required(date()),
   assignee_id: optional(id()),
-  is_warranty: flag(),
-  parts_allowed: flag(),
+  is_warranty: omissible(flag()),
+  parts_allowed: omissible(flag()),
   work_note: blankable(note({ printed: true })),
 });
 
 /** A change sent again under the same `change_id` is made once. */
-export const changeSchema = object({ change_id: id(), queued_at: optional(instant()) });
+export const changeSchema = object({ change_id: omissible(id()), queued_at: optional(instant()) });
 
-export const newOrderSchema = orderFields.shape({ id: id() });
+export const newOrderSchema = orderFields.shape({ id: omissible(id()) });
 
 export const orderChangeSchema = orderFields.partial().concat(changeSchema);
 
@@ -47,7 +47,7 @@ export const orderBatchSchema = object({ order_ids: required(idList(LIMITS.order
 
 export const reassignSchema = orderBatchSchema.shape({ assignee_id: required(id()) });
 
-const newLine = object({ id: id(), queued_at: optional(instant()) });
+const newLine = object({ id: omissible(id()), queued_at: optional(instant()) });
 const newPricedLine = newLine.shape({
   qty: required(lineQuantity()),
   unit_price: optional(price()),
@@ -68,8 +68,8 @@ export const lineChangeSchemas = {
 };
 
 export const signatureQuery = object({
-  covers: filter(text(LIMITS.nameLength)),
-  signed_at: filter(instant()),
+  covers: omissible(text(LIMITS.nameLength)),
+  signed_at: omissible(instant()),
 });
 
 export const signerSchema = object({ signer_name: required(name()) });
@@ -80,21 +80,21 @@ export const completionSchema = signerSchema.shape({
 
 export const orderQuery = searchQuery
   .shape({
-    status: filter(choice(ORDER_STATUSES)),
-    priority: filter(choice(PRIORITIES)),
-    assignee: filter(id()),
-    customer_id: filter(id()),
-    device_id: filter(id()),
-    view: filter(choice(ORDER_VIEWS)),
+    status: omissible(choice(ORDER_STATUSES)),
+    priority: omissible(choice(PRIORITIES)),
+    assignee: omissible(id()),
+    customer_id: omissible(id()),
+    device_id: omissible(id()),
+    view: omissible(choice(ORDER_VIEWS)),
     ...periodFilters,
-    completed_from: filter(date()),
-    completed_to: filter(date()),
+    completed_from: omissible(date()),
+    completed_to: omissible(date()),
   })
   .meta({ rules: periodRule });
 
-export const workloadQuery = object({ date: filter(date()) });
+export const workloadQuery = object({ date: omissible(date()) });
 
 export const syncQuery = object({
-  cursor: filter(text(LIMITS.nameLength)),
-  watch: filter(idList(100)),
+  cursor: omissible(text(LIMITS.nameLength)),
+  watch: omissible(idList(100)),
 });

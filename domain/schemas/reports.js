@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { daysBetween } from '../calendar.js';
 import { LIMITS } from '../limits.js';
-import { date, id, month, required } from './fields.js';
+import { date, id, month, omissible, required } from './fields.js';
 import { periodRule } from './lists.js';
 import { faultIn } from './validate.js';
 
@@ -13,4 +13,4 @@ export const reportQuery = object({ from: required(date()), to: required(date())
   rules: (period) => periodRule(period) || lengthRule(period),
 });
 
-export const payrollSchema = object({ id: id(), month: required(month()) });
+export const payrollSchema = object({ id: omissible(id()), month: required(month()) });

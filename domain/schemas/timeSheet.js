@@ -1,7 +1,16 @@
 import { object } from 'yup';
 import { LIMITS } from '../limits.js';
 import { spanMinutes } from '../timeEntries.js';
-import { clockTime, date, filter, id, instant, optional, required, wholeNumber } from './fields.js';
+import {
+  clockTime,
+  date,
+  id,
+  instant,
+  omissible,
+  optional,
+  required,
+  wholeNumber,
+} from './fields.js';
 import { pageQuery, periodFilters, periodRule } from './lists.js';
 import { faultIn } from './validate.js';
 
@@ -14,16 +23,16 @@ const entryRules = (entry) => {
 };
 
 export const newTimeEntrySchema = object({
-  id: id(),
+  id: omissible(id()),
   user_id: optional(id()),
   date: required(date()),
   start: required(clockTime()),
   end: required(clockTime()),
-  break_min: filter(wholeNumber(0, 24 * 60)).default(0),
+  break_min: omissible(wholeNumber(0, 24 * 60)).default(0),
   order_id: optional(id()),
   queued_at: optional(instant()),
 }).meta({ rules: entryRules });
 
 export const timeEntryQuery = pageQuery
-  .shape({ user: filter(id()), ...periodFilters })
+  .shape({ user: omissible(id()), ...periodFilters })
   .meta({ rules: periodRule });

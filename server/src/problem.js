@@ -13,6 +13,7 @@ const STATUSES = {
   deactivated: 403,
   forbidden: 403,
   not_found: 404,
+  no_service_record: 404,
   too_large: 413,
   too_many_attempts: 429,
   server_error: 500,

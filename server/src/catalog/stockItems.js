@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { sql } from 'kysely';
 import { stockSearchText } from '../../../domain/search.js';
 import { isLowStock } from '../../../domain/stock.js';
@@ -6,7 +5,7 @@ import { companyRows, findVisible, visible } from '../access/visibility.js';
 import { directoryPage, searchColumns } from '../database/lists.js';
 import { insert, update } from '../database/writes.js';
 import { Problem } from '../problem.js';
-import { moveStock } from './movements.js';
+import { bookOpeningStock } from './movements.js';
 import { rememberPrice } from './prices.js';
 
 /** An item that is no longer stocked needs no reordering. */
@@ -46,12 +45,11 @@ export const stockDerivedColumns = (item) => ({
   ...searchColumns(item.name, stockSearchText(item)),
 });
 
-export const insertStockItem = async (tx, { qty: openingStock, ...item }) => {
+export const insertStockItem = async (tx, fields) => {
+  const item = { ...fields, qty: fields.qty ?? '0' };
   await assertSkuFree(tx, item.sku);
   const id = await insert(tx, 'stock_items', { ...item, ...stockDerivedColumns(item) });
-  if (Big(openingStock ?? 0).gt(0)) {
-    await moveStock(tx, { ...item, id, qty: '0' }, { delta: openingStock, reason: 'receipt' });
-  }
+  await bookOpeningStock(tx, [{ ...item, id }]);
   return id;
 };
 

@@ -13,6 +13,7 @@ export default [
     access: 'manager',
     summary: 'Sets up or changes the company. Optional fields that are left out stay as they are',
     body: companySchema,
+    record: presentCompany,
     write: (tx, { body }) => changeCompany(tx, body),
   },
 ];

@@ -1,26 +1,36 @@
+import { isUtf8 } from 'node:buffer';
 import { fieldProblem } from '../../../domain/problems.js';
 import { isId } from '../../../domain/schemas/fields.js';
 import { validate } from '../../../domain/schemas/validate.js';
 import { invalidInput, Problem } from '../problem.js';
+import { sentBackProblem } from './sentBack.js';
 
-// A record may be sent back as it was read. Any other unknown field is more likely a misspelling,
-// whose value would be lost.
-const ECHOED_FIELDS = new Set(
-  'id company_id created_at set_up has_orders has_password warranty_status low use_count'.split(
-    ' ',
-  ),
-);
+// The server sets these itself. Any other unknown field is more likely a misspelling, whose value
+// would be lost.
+const STAMPED_FIELDS = new Set(['id', 'company_id', 'created_at']);
 const UNKNOWN_FIELDS_NAMED = 10;
 
-const checked = (schema, input) => {
+const unknownFields = (schema, input) =>
+  Object.keys(input).filter(
+    (name) => !Object.hasOwn(schema.fields, name) && !STAMPED_FIELDS.has(name),
+  );
+
+const problemsWith = (names, problemOf) =>
+  Object.fromEntries(
+    names
+      .map((name) => [name, problemOf(name)])
+      .filter(([, problem]) => problem)
+      .slice(0, UNKNOWN_FIELDS_NAMED),
+  );
+
+const refuseAny = (problems) => {
+  if (Object.keys(problems).length > 0) throw invalidInput(problems);
+};
+
+const checked = (schema, input, mayHoldMore) => {
   const { value, problems } = validate(schema, input);
-  const unknown = Object.keys(input)
-    .filter((name) => !Object.hasOwn(schema.fields, name) && !ECHOED_FIELDS.has(name))
-    .slice(0, UNKNOWN_FIELDS_NAMED)
-    .map((name) => [name, fieldProblem('unknown_field')]);
-  if (problems || unknown.length > 0) {
-    throw invalidInput({ ...Object.fromEntries(unknown), ...problems });
-  }
+  const unknown = mayHoldMore ? [] : unknownFields(schema, input);
+  refuseAny({ ...problemsWith(unknown, () => fieldProblem('unknown_field')), ...problems });
   return value;
 };
 
@@ -43,17 +53,27 @@ const pathIds = (params) =>
 /** A request's path ids, with its `body` and `query` as the route's schemas tidy them. */
 export const readInput = (route, request) => ({
   ...pathIds(request.params),
-  body: route.body && checked(route.body, jsonObject(request.body)),
+  body: route.body && checked(route.body, jsonObject(request.body), Boolean(route.record)),
   query: route.query && checked(route.query, request.query),
 });
+
+/** Holds what a change's body has beyond its schema against the route's `record` as it stands. */
+export const checkSentBack = async (route, { body = {} }, tx, input) => {
+  const names = unknownFields(route.body, body);
+  if (names.length === 0) return;
+  const record = await route.record(tx, input);
+  refuseAny(problemsWith(names, (name) => sentBackProblem(record, body, name)));
+};
 
 /** JSON is parsed, an empty body is none, and anything else stays bytes. */
 export const addBodyParsers = (app) => {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
-    text ? parseJson(request, text, done) : done(null),
-  );
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
+    if (bytes.length === 0) return done(null);
+    if (isUtf8(bytes)) return parseJson(request, bytes.toString(), done);
+    return done(new Problem('malformed_request', { cause: 'JSON must be encoded as UTF-8' }));
+  });
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, bytes, done) =>
     done(null, bytes.length > 0 ? bytes : undefined),
   );

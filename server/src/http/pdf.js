@@ -1,4 +1,3 @@
-import { Problem } from '../problem.js';
 import { asFile } from './routes.js';
 
 /** Answers with the PDF that was stored for a record which the caller may see. */
@@ -7,7 +6,7 @@ export const storedPdf = async ({ db }, reply, pdfKey, name) => {
     .selectFrom('documents')
     .select('pdf')
     .where('id', '=', pdfKey)
-    .executeTakeFirstOrThrow(() => new Problem('not_found'));
+    .executeTakeFirstOrThrow();
   asFile(reply, 'application/pdf', `${name}.pdf`);
   return pdf;
 };

@@ -29,6 +29,7 @@ export const recordRoutes = (path, noun, { readers = 'signed_in', schemas, ...re
     access: 'manager',
     summary: `Changes, deactivates or reactivates a ${noun}`,
     body: schemas.change,
+    record: (tx, { id }) => records.get(tx, id),
     write: (tx, { id, body }) => records.change(tx, id, body),
   },
 ];

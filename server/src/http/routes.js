@@ -1,13 +1,16 @@
 import { inSnapshot } from '../database/index.js';
 import { writeForCompany } from '../database/writes.js';
-import { readInput } from './input.js';
+import { checkSentBack, readInput } from './input.js';
 
 const run = (route, request, reply) => {
   const input = readInput(route, request);
   const { db, publicUrl } = request.server;
   const { caller } = request;
   if (route.write) {
-    const write = (tx) => route.write(tx, input, { reply, publicUrl });
+    const write = async (tx) => {
+      if (route.record) await checkSentBack(route, request, tx, input);
+      return route.write(tx, input, { reply, publicUrl });
+    };
     return writeForCompany(db, caller.company.id, write, caller.user);
   }
   if (route.read)
@@ -20,17 +23,18 @@ const run = (route, request, reply) => {
  *
  * - `route` is the method and path, `access` a level of `access/levels.js` or `public`;
  * - `body` and `query` are schemas, `status` the status of success;
+ * - `record` reads what a change is for, so that its caller may send that back whole;
  * - `write` runs as one transaction and answers after its commit, `read` runs in a snapshot, and
  *   `handle` opens what it needs itself. Each takes the caller's context and the checked input.
  */
 export const addRoute = (app, route) => {
   const [method, url] = route.route.split(' ');
-  const { access, summary, body, query, status = 200, consumes, produces, bodyLimit } = route;
+  const { access, status = 200, bodyLimit } = route;
   app.route({
     method,
     url,
     bodyLimit,
-    config: { access, summary, body, query, status, consumes, produces },
+    config: { access },
     handler: async (request, reply) => {
       reply.code(status).header('cache-control', 'no-store');
       return run(route, request, reply);

@@ -1,14 +1,12 @@
-import { sql } from 'kysely';
 import { isOpen, orderNumber, statusAfter } from '../../../domain/orderStatus.js';
 import { isManager } from '../../../domain/roles.js';
 import { orderSearchText } from '../../../domain/search.js';
 import { assertActive, companyRows, findVisible, visible } from '../access/visibility.js';
-import { COUNT, countWhere } from '../database/aggregates.js';
 import { rowLimit } from '../database/lists.js';
 import { prepared } from '../database/prepared.js';
 import { insert, update } from '../database/writes.js';
 import { invalidField, Problem } from '../problem.js';
-import { OPEN, URGENT } from './orderList.js';
+import { OPEN } from './orderList.js';
 import { recordEvent } from './timeline.js';
 
 // An order's position is its year and its sequence in one number, which sorts as people expect.
@@ -93,10 +91,10 @@ const handOver = async (tx, order, assigneeId) => {
 
 export const changeOrder = async (tx, id, { change_id, queued_at, ...given }, eventId) => {
   const order = await findOpenOrder(tx, id);
-  if (!isManager(tx.user) && Object.keys(given).some((field) => field !== 'work_note')) {
+  const fields = Object.keys(given).filter((field) => given[field] !== order[field]);
+  if (!isManager(tx.user) && fields.some((field) => field !== 'work_note')) {
     throw new Problem('forbidden');
   }
-  const fields = Object.keys(given).filter((field) => given[field] !== order[field]);
   if (fields.length === 0) return;
   const before = { ...order, ...(await partiesOf(tx, order)) };
   const after = { ...order, ...given, ...(await partiesOf(tx, { ...order, ...given })) };
@@ -120,26 +118,4 @@ export const markReceived = async (tx, orderIds) => {
     .where(OPEN)
     .execute();
   for (const { id } of unmarked) await update(tx, 'orders', id, { received_at: tx.now });
-};
-
-/** Each active person's open orders, the urgent ones among them, and those due on a date. */
-export const workload = async (context, date = context.today) => {
-  const loads = await visible(context, 'orders')
-    .select([
-      'assignee_id',
-      COUNT.as('open'),
-      countWhere(URGENT).as('urgent'),
-      countWhere(sql`due_date = ${date}`).as('due_on_date'),
-    ])
-    .where(OPEN)
-    .groupBy('assignee_id')
-    .execute();
-  const loadByPerson = new Map(loads.map(({ assignee_id, ...load }) => [assignee_id, load]));
-  const people = await visible(context, 'users')
-    .select(['id', 'name', 'role'])
-    .where('active', '=', 1)
-    .orderBy('sort_name')
-    .execute();
-  const idle = { open: 0, urgent: 0, due_on_date: 0 };
-  return people.map((person) => ({ ...person, ...(loadByPerson.get(person.id) ?? idle) }));
 };

@@ -1,6 +1,6 @@
 import { LINE_KINDS } from '../../../domain/lines.js';
 import { changeSchema, lineChangeSchemas, newLineSchemas } from '../../../domain/schemas/orders.js';
-import { addLine, cancelLine, changeLine, KEPT_ASIDE } from './lines.js';
+import { addLine, cancelLine, changeLine, getLine, KEPT_ASIDE } from './lines.js';
 
 const lineRoute = (route, write) => ({
   ...route,
@@ -27,6 +27,7 @@ export default LINE_KINDS.flatMap((kind) => [
       route: `PATCH /orders/:id/${kind}/:line`,
       summary: `Corrects a line of an order’s ${kind}`,
       body: lineChangeSchemas[kind],
+      record: (tx, { id, line }) => getLine(tx, { orderId: id, kind, lineId: line }),
     },
     (tx, { id, line, body }) => changeLine(tx, { orderId: id, kind, lineId: line }, body),
   ),

@@ -102,6 +102,15 @@ const selectLine = prepared(({ db }, { orderId, kind, id }) =>
 
 const findLine = async (tx, orderId, kind, id) => (await selectLine(tx, { orderId, kind, id }))[0];
 
+const presentCorrected = (line) => ({ ...presentLine(line), cancelled: line.cancelled });
+
+export const getLine = async (context, { orderId, kind, lineId }) => {
+  await findVisible(context, 'orders', orderId);
+  const line = await findLine(context, orderId, kind, lineId);
+  if (!line) throw new Problem('not_found');
+  return presentCorrected(line);
+};
+
 const findEvent = (tx, orderId, id) =>
   tx.db
     .selectFrom('order_events')
@@ -158,8 +167,7 @@ const correctLine = async (tx, { orderId, kind, lineId }, action, input, correct
     await correct(order, line, qty, { id: eventId, kind: action });
   });
   if ((await findEvent(tx, orderId, changeId))?.kind === 'kept_aside') return KEPT_ASIDE;
-  const line = await findLine(tx, orderId, kind, lineId);
-  return { ...presentLine(line), cancelled: line.cancelled };
+  return presentCorrected(await findLine(tx, orderId, kind, lineId));
 };
 
 export const changeLine = (tx, target, input) =>

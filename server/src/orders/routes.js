@@ -14,7 +14,8 @@ import {
 import { findVisible, visibleRow } from '../access/visibility.js';
 import { once } from '../database/retries.js';
 import { storedPdf } from '../http/pdf.js';
-import { changeOrder, insertOrder, markReceived, workload } from './assigning.js';
+import { Problem } from '../problem.js';
+import { changeOrder, insertOrder, markReceived } from './assigning.js';
 import { completeOrder } from './completion.js';
 import lineRoutes from './lineRoutes.js';
 import { presentOrder, getOrder, withRecordContent } from './orderDetail.js';
@@ -27,6 +28,7 @@ import {
   startOrder,
 } from './progress.js';
 import { signOrder } from './signing.js';
+import { workload } from './workload.js';
 
 /** A write to one order that is made once for each `change_id`, and answers with the order. */
 const orderChange = (route, access, body, change, summary) => ({
@@ -65,13 +67,16 @@ export default [
     summary: 'One order, with its lines, customer, device and timeline',
     read: (context, { id }) => getOrder(context, id),
   },
-  orderChange(
-    'PATCH /orders/:id',
-    'signed_in',
-    orderChangeSchema,
-    changeOrder,
-    'Changes an open order. The assignee may change only the work note',
-  ),
+  {
+    ...orderChange(
+      'PATCH /orders/:id',
+      'signed_in',
+      orderChangeSchema,
+      changeOrder,
+      'Changes an open order. The assignee may change only the work note',
+    ),
+    record: (tx, { id }) => getOrder(tx, id),
+  },
   orderChange(
     'POST /orders/:id/start',
     'signed_in',
@@ -127,6 +132,7 @@ export default [
     produces: 'application/pdf',
     handle: async (context, { id }, { reply }) => {
       const order = await findVisible(context, 'orders', id);
+      if (!order.pdf_key) throw new Problem('no_service_record');
       return storedPdf(context, reply, order.pdf_key, order.number);
     },
   },

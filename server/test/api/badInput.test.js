@@ -82,6 +82,7 @@ test('a refusal names each field and its cause', async () => {
   assert.match(error.message, /price: At most 2 decimals/);
   await fieldRefusal(addOrder({ due_date: '2027-02-31' }), 'due_date', 'not_a_date');
   await fieldRefusal(addCustomer({ name: '暖房' }), 'name', 'unprintable');
+  await fieldRefusal(newFirm({ time_zone: '+02:00' }), 'time_zone', 'not_a_time_zone');
   await fieldRefusal(manager.get('/orders?status=finished'), 'status', 'not_a_choice');
   await fieldRefusal(manager.get('/orders?cursor=abc'), 'cursor', 'not_a_cursor');
   await fieldRefusal(manager.get('/orders?limit=501'), 'limit', 'too_big');
@@ -92,10 +93,12 @@ test('an unreadable request gets an error in the usual shape', async () => {
   const { manager } = await newFirm();
   const send = (method, path, text, type = 'application/json') =>
     manager.call(method, path, text && Buffer.from(text), { 'content-type': type });
+  const inLatin1 = Buffer.from('{"name":"Müller","address":"Mill Lane"}', 'latin1');
   const cases = [
     [400, 'malformed_request', send('POST', '/customers', '{"name":')],
     [400, 'malformed_request', send('POST', '/customers', '{"__proto__":{}}')],
     [400, 'malformed_request', send('POST', '/customers', 'name=x', 'text/plain')],
+    [400, 'malformed_request', send('POST', '/customers', inLatin1)],
     [413, 'too_large', send('POST', '/customers', `"${'x'.repeat(LIMITS.jsonBytes)}"`)],
     [400, 'malformed_request', send('GET', '/orders/%E0%A4%A')],
     [404, 'not_found', send('GET', '/orders/%00')],

@@ -104,7 +104,7 @@ test('there is no way around the signature', async () => {
   );
   await refusal(upload(PNG.subarray(0, 200)), 400, 'signature_unreadable');
   await refusal(upload(), 400, 'signature_unreadable');
-  await refusal(technician.get(`${order.path}/pdf`), 404, 'not_found');
+  await refusal(technician.get(`${order.path}/pdf`), 404, 'no_service_record');
   assertFields(await technician.get(order.path), { status: 'in_progress', signed: false });
 });
 

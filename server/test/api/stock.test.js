@@ -9,7 +9,7 @@ test('a quantity changes only by movements, and never goes below 0', async () =>
   const { manager, addItem } = await newFirm();
   const { id } = await addItem({ qty: '2.5', min_qty: 2 });
   const move = (delta, reason) => manager.post(`/stock/${id}/movements`, { delta, reason });
-  await fieldRefusal(manager.patch(`/stock/${id}`, { qty: 9 }), 'qty', 'unknown_field');
+  await fieldRefusal(manager.patch(`/stock/${id}`, { qty: 9 }), 'qty', 'read_only');
   await fieldRefusal(move(-1, 'order'), 'reason', 'not_a_choice');
   await fieldRefusal(move(-1, 'receipt'), 'delta', 'not_positive');
   await refusal(move('-2.501', 'adjustment'), 409, 'not_enough_stock');
