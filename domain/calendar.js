@@ -26,7 +26,10 @@ const clocks = new Map();
 const readClock = (timeZone, epochMs) => {
   if (!clocks.has(timeZone)) {
     const twoDigits = { month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
-    const options = { timeZone, hourCycle: 'h23', year: 'numeric', ...twoDigits };
+    // A phone knows fewer names than the server, such as Europe/Kiev but not Europe/Kyiv. Its own
+    // zone is then nearly always the firm's.
+    const zone = isTimeZone(timeZone) && { timeZone };
+    const options = { ...zone, hourCycle: 'h23', year: 'numeric', ...twoDigits };
     clocks.set(timeZone, new Intl.DateTimeFormat('en-GB', options));
   }
   const [day, month, year, hour, minute] = clocks.get(timeZone).format(epochMs).match(/\d+/g);

@@ -26,6 +26,13 @@ test('the wall clock follows the zone and its summer time', () => {
   });
 });
 
+test('a zone that this device does not know is read as its own', () => {
+  assert.deepEqual(wallClock('Europe/Renamed_Lately', '2027-01-01T10:00Z'), {
+    date: '2027-01-02',
+    time: '00:00',
+  });
+});
+
 test('a period is cut at each month’s end', () => {
   assert.deepEqual(monthsOfPeriod({ from: '2027-12-31', to: '2028-03-01' }), [
     { month: '2027-12', from: '2027-12-31', to: '2027-12-31' },
