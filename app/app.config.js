@@ -16,6 +16,9 @@ module.exports = {
     bundleIdentifier: identifier,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'To reach your firm’s server when it is on this network.',
+    },
   },
   android: {
     package: identifier,
