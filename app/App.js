@@ -1,3 +1,4 @@
+import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import './i18n';
@@ -12,7 +13,7 @@ const App = () => (
   <GestureRoot style={layoutStyles.fill}>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="light" />
-      <ErrorBoundary>
+      <ErrorBoundary onError={hideSplash}>
         <StoreProvider>
           <AppNavigation />
         </StoreProvider>

@@ -6,7 +6,8 @@
 const pixelsFor = (sheet) =>
   Math.min(2000, Math.max(600, sheet.clientWidth * window.devicePixelRatio * 2));
 
-const { getDocument, TextLayer } = globalThis.pdfjsLib;
+// An old WebView cannot run pdf.js. The page must then still answer, with `failed`.
+const { getDocument, TextLayer } = globalThis.pdfjsLib ?? {};
 
 const tellApp = (message) =>
   window.ReactNativeWebView

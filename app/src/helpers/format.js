@@ -29,6 +29,7 @@ export const createFormat = ({ locale, currency, timeZone, t }) => {
   const today = () => todayIn(timeZone);
 
   return {
+    locale,
     currency,
     money: prices(MONEY_PLACES),
     rate: prices(QUANTITY_PLACES),

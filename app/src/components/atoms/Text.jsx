@@ -1,7 +1,17 @@
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, Text as NativeText } from 'react-native';
 import theme from '../../themes/theme';
 
 const BOLD_VARIANTS = ['heading', 'title', 'figure'];
+
+/** A browser reads an alert out as it appears. VoiceOver and TalkBack have to be told. */
+const AlertText = (props) => {
+  const { children } = props;
+  useEffect(() => {
+    if (typeof children === 'string') AccessibilityInfo.announceForAccessibility(children);
+  }, [children]);
+  return <NativeText {...props} />;
+};
 
 const Text = ({
   variant = 'body',
@@ -10,18 +20,21 @@ const Text = ({
   center,
   style,
   ...props
-}) => (
-  <NativeText
-    {...props}
-    style={[
-      styles[variant],
-      bold && styles.bold,
-      center && styles.center,
-      { color: theme.colors[color] ?? color },
-      style,
-    ]}
-  />
-);
+}) => {
+  const Element = props.role === 'alert' ? AlertText : NativeText;
+  return (
+    <Element
+      {...props}
+      style={[
+        styles[variant],
+        bold && styles.bold,
+        center && styles.center,
+        { color: theme.colors[color] ?? color },
+        style,
+      ]}
+    />
+  );
+};
 
 const sized = ([variant, fontSize]) => [
   variant,

@@ -11,6 +11,10 @@ class ErrorBoundary extends Component {
     return { hasFailed: true };
   }
 
+  componentDidCatch() {
+    this.props.onError?.();
+  }
+
   render() {
     if (!this.state.hasFailed) return this.props.children;
     const retry = () => this.setState({ hasFailed: false });

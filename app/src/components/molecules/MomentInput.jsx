@@ -3,7 +3,7 @@ import { format as writeMoment } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useFormat } from '../../context/formatContext';
 import Button from '../atoms/Button';
 import Dialog from './Dialog';
@@ -16,9 +16,12 @@ const MODES = {
   time: { icon: 'clock-outline', pattern: 'HH:mm', read: (time) => parseISO(`2001-01-10T${time}`) },
 };
 
+// Only a locale gives iOS the 24-hour clock that the rest of the app shows.
+const LOCALE_OF_24_HOURS = 'en-GB';
+
 /** The platform's picker for a `YYYY-MM-DD` date or an `HH:MM` time. */
 const MomentInput = ({ mode, value, onChange, clearable, ...field }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const format = useFormat();
   const [draft, setDraft] = useState(null);
   const { icon, pattern, read } = MODES[mode];
@@ -51,8 +54,9 @@ const MomentInput = ({ mode, value, onChange, clearable, ...field }) => {
             mode={mode}
             display="spinner"
             themeVariant="light"
-            locale={i18n.language}
+            locale={mode === 'time' ? LOCALE_OF_24_HOURS : format.locale}
             value={draft}
+            style={styles.wheels}
             onValueChange={(_, moment) => setDraft(moment)}
           />
           <Button label={t('common.done')} onPress={() => commit(draft)} />
@@ -61,5 +65,8 @@ const MomentInput = ({ mode, value, onChange, clearable, ...field }) => {
     </>
   );
 };
+
+// The wheels have a width of their own, which is more than a small phone's dialog leaves.
+const styles = StyleSheet.create({ wheels: { alignSelf: 'center' } });
 
 export default MomentInput;

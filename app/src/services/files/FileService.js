@@ -27,7 +27,9 @@ export const shareFile = async (file, userId) => {
     try {
       await shareAsync(writeToCache(file).uri, { mimeType: file.mimeType, dialogTitle: file.name });
       return 'shared';
-    } catch {
+    } catch (error) {
+      // On Android, a second tap finds the first one's sheet open.
+      if (error.code === 'ERR_SHARING_IN_PROGRESS') return 'shared';
       // A managed phone can have a share sheet and refuse to open it. Saving serves there too.
     }
   }

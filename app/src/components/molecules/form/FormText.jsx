@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useContext, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import { Platform } from 'react-native';
 import TextInput from '../TextInput';
 import { SchemaContext, useFormField } from './formContext';
 
@@ -34,11 +35,15 @@ const FormText = ({ name, ref, ...props }) => {
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current);
   useFocusOnFault(name, input);
+  const text = String(value ?? '');
+  // iOS ignores `selectTextOnFocus` under `autoFocus`, so that a 3 typed over a 1 would give 13.
+  const selectsByHand = props.selectTextOnFocus && Platform.OS === 'ios';
   return (
     <TextInput
       ref={input}
       {...keyboardFor(useContext(SchemaContext), name)}
-      value={String(value ?? '')}
+      value={text}
+      onFocus={selectsByHand ? () => input.current.setSelection(0, text.length) : undefined}
       onChangeText={onChange}
       error={error}
       {...props}
