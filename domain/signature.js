@@ -8,12 +8,6 @@ import { orderTotals } from './totals.js';
 /** The size in pixels at which the app exports a signature. */
 export const SIGNATURE_SIZE = { width: 900, height: 400 };
 
-/**
- * Tells a signature from taps by how far the ink reaches. `columns` and `rows` count the pixel
- * columns and rows that hold any ink, on an image `width` pixels wide.
- */
-export const isRealInk = ({ columns, rows, width }) => columns + rows >= Math.max(40, width / 10);
-
 const shownLines = (order, kind) => {
   const { source, quantity, price } = LINE_FIELDS[kind];
   const describe = (line) => [

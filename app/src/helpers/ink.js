@@ -1,4 +1,4 @@
-import { isRealInk, SIGNATURE_SIZE } from '../../../domain/signature.js';
+import { SIGNATURE_SIZE } from '../../../domain/signature.js';
 
 // Ink is `{ sheet, strokes }`: the pad's size at the first stroke, and lists of `{ x, y }` on that
 // sheet. Points never change, so turning the screen only changes how the sheet is placed.
@@ -48,25 +48,6 @@ export const exportedStrokes = ({ sheet, strokes }) => {
     maxScale: SIGNATURE_SIZE.width / sheet.width,
   });
   return strokes.map((stroke) => stroke.map((point) => toPad(point, place)));
-};
-
-/** How much of an axis the strokes cover between them. */
-const reach = (strokes, axis) => {
-  let covered = 0;
-  let end = -Infinity;
-  for (const [low, high] of strokes.map((one) => extent(one, axis)).sort(([a], [b]) => a - b)) {
-    covered += Math.max(0, high - Math.max(low, end));
-    end = Math.max(end, high);
-  }
-  return covered;
-};
-
-/** The pen's width is left out, so taps count for nothing and the server accepts what passes here. */
-export const isSignature = (ink) => {
-  if (!ink) return false;
-  const strokes = exportedStrokes(ink);
-  const [columns, rows] = [reach(strokes, 'x'), reach(strokes, 'y')];
-  return isRealInk({ columns, rows, width: SIGNATURE_SIZE.width });
 };
 
 const pair = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;

@@ -20,6 +20,15 @@ test('Completion needs a signature: a blank pad, a tap, a cleared pad or no name
   await tap('Confirm');
   expect(await screen.findByText('A tap is not a signature. Please sign here')).toBeVisible();
 
+  // A finger that rubs one spot reaches as far as an initial does, but leaves only a blot.
+  await tap('Clear');
+  await drawOnPad(
+    Array.from({ length: 25 }, (_, step) => ({ x: 100 + (step % 2) * 40, y: 100 + step })),
+  );
+  expect(screen.queryByText('A tap is not a signature. Please sign here')).toBeNull();
+  await tap('Confirm');
+  expect(await screen.findByText('A tap is not a signature. Please sign here')).toBeVisible();
+
   await drawOnPad();
   await tap('Clear');
   await tap('Confirm');

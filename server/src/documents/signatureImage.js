@@ -1,9 +1,7 @@
 import sharp from 'sharp';
+import { findSignatureInk } from '../../../domain/ink.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { isRealInk } from '../../../domain/signature.js';
 import { Problem } from '../problem.js';
-import { greyPng } from './greyPng.js';
-import { findInk } from './ink.js';
 
 // Left alone, sharp would also read SVG, TIFF and more, and keep recent images in memory.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -23,20 +21,15 @@ const decode = async (bytes) => {
   }
 };
 
-// A dot of any size measures 2.5 thicknesses, and two whose rows meet twice that.
-const SHORTEST_STROKE_IN_THICKNESSES = 6;
-const WIDEST_TAP_SHARE = 1 / 4;
-
-/** The app leaves its pen's width out of the reach. In an image, fat or many taps reach far too. */
-const isOnlyTaps = ({ longestRun, thickness }, width) =>
-  longestRun < Math.min(thickness * SHORTEST_STROKE_IN_THICKNESSES, width * WIDEST_TAP_SHARE);
-
 const extractInk = async (bytes) => {
   const { data, info } = await decode(bytes);
-  const { width } = info;
-  const ink = findInk(data, info);
-  if (!isRealInk({ ...ink, width }) || isOnlyTaps(ink, width)) throw new Problem('signature_blank');
-  return greyPng(ink.grey, width, ink.bounds);
+  const ink = findSignatureInk(data, info);
+  if (!ink) throw new Problem('signature_blank');
+  return sharp(ink.grey, { raw: { width: info.width, height: info.height, channels: 1 } })
+    .extract(ink.bounds)
+    .toColourspace('b-w')
+    .png({ compressionLevel: 2 })
+    .toBuffer();
 };
 
 // Images take turns, since a decoded one is up to 16 MB and several at once are no quicker.

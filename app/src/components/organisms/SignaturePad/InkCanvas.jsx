@@ -1,17 +1,20 @@
-import { Canvas, PaintStyle, Path, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
+import {
+  AlphaType,
+  Canvas,
+  ColorType,
+  PaintStyle,
+  Path,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+} from '@shopify/react-native-skia';
 import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { findSignatureInk } from '../../../../../domain/ink.js';
 import { SIGNATURE_SIZE } from '../../../../../domain/signature.js';
-import {
-  exportedStrokes,
-  isSignature,
-  placeOnPad,
-  strokePath,
-  toPad,
-  toSheet,
-} from '../../../helpers/ink';
+import { exportedStrokes, placeOnPad, strokePath, toPad, toSheet } from '../../../helpers/ink';
 import theme from '../../../themes/theme';
 
 const PEN_WIDTH = 3;
@@ -26,6 +29,9 @@ const PEN = {
   strokeJoin: 'round',
 };
 
+const RGBA = { ...SIGNATURE_SIZE, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+
+/** Gives null for ink that is only taps. */
 const toPngBase64 = (ink) => {
   const pen = Skia.Paint();
   pen.setAntiAlias(true);
@@ -40,7 +46,7 @@ const toPngBase64 = (ink) => {
   canvas.clear(Skia.Color('white'));
   canvas.drawPath(Skia.Path.MakeFromSVGString(exportedStrokes(ink).map(strokePath).join('')), pen);
   const image = surface.makeImageSnapshot();
-  const png = image.encodeToBase64();
+  const png = findSignatureInk(image.readPixels(0, 0, RGBA), RGBA) && image.encodeToBase64();
   image.dispose();
   surface.dispose();
   return png;
@@ -56,9 +62,13 @@ const InkCanvas = ({ ink, onChange, label, ref }) => {
   const [points] = useState([]);
   const livePath = useSharedValue(NO_PATH);
 
-  useImperativeHandle(ref, () => ({ toPngBase64: () => isSignature(ink) && toPngBase64(ink) }), [
-    ink,
-  ]);
+  useImperativeHandle(ref, () => ({
+    toPngBase64: () => {
+      const png = ink && toPngBase64(ink);
+      if (ink && !png) onChange(() => ({ ...ink, isOnlyTaps: true }));
+      return png;
+    },
+  }));
 
   const drawnPath = useMemo(() => {
     if (!ink || !size) return NO_PATH;

@@ -9,7 +9,6 @@ import EmptyState from '../../../components/molecules/EmptyState';
 import FormSubmit from '../../../components/molecules/form/FormSubmit';
 import FormText from '../../../components/molecules/form/FormText';
 import SignaturePad from '../../../components/organisms/SignaturePad/SignaturePad';
-import { isSignature } from '../../../helpers/ink';
 import layoutStyles from '../../../styles/layoutStyles';
 import theme from '../../../themes/theme';
 import CustomerCopy from './CustomerCopy';
@@ -27,8 +26,8 @@ const useInk = (order) => {
 
   const problem = () => {
     if (values.ink && !ink) return t('problems.signature_outdated');
-    if (submitCount === 0 || isSignature(ink)) return undefined;
-    return t(ink ? 'signature.onlyTaps' : 'signature.signFirst');
+    if (ink?.isOnlyTaps) return t('signature.onlyTaps');
+    return submitCount > 0 && !ink ? t('signature.signFirst') : undefined;
   };
 
   const onChange = (redraw) =>

@@ -48,16 +48,26 @@ const longestRun = (marks) => {
   return longest;
 };
 
+// A dot of any size measures 2.5 thicknesses, and two whose rows meet twice that.
+const SHORTEST_STROKE_IN_THICKNESSES = 6;
+const WIDEST_TAP_SHARE = 1 / 4;
+
+/** A signature reaches some way, and holds a stroke much longer than it is thick. Taps do not. */
+const isSignature = ({ columns, rows, thickness }, width) =>
+  countMarked(columns) + countMarked(rows) >= Math.max(40, width / 10) &&
+  Math.max(longestRun(columns), longestRun(rows)) >=
+    Math.min(thickness * SHORTEST_STROKE_IN_THICKNESSES, width * WIDEST_TAP_SHARE);
+
 /**
- * Separates ink from paper in RGBA pixels, whatever their colours. Gives the image as `grey` on
- * white, the number of `columns` and `rows` that hold ink, the `longestRun` of either, the ink's
- * usual `thickness`, and its `bounds`.
+ * Separates a signature from its paper in RGBA pixels, whatever their colours. Gives the image as
+ * `grey` on white with the ink's `bounds`, or null if it is blank or only taps. The pad and the server
+ * both ask this, so a signature taken offline is never refused once the customer has gone.
  */
-export const findInk = (rgba, { width, height }) => {
+export const findSignatureInk = (rgba, { width, height }) => {
   const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, width * height);
   const background = findBackground(pixels);
   const paper = pixels[background];
-  const grey = Buffer.alloc(pixels.length, 255);
+  const grey = new Uint8Array(pixels.length).fill(255);
   const columns = new Uint8Array(width);
   const rows = new Uint8Array(height);
   let area = 0;
@@ -79,14 +89,11 @@ export const findInk = (rgba, { width, height }) => {
     }
   }
 
+  if (!isSignature({ columns, rows, thickness: area / edges }, width)) return null;
   const left = columns.indexOf(1);
   const top = rows.indexOf(1);
   return {
     grey,
-    columns: countMarked(columns),
-    rows: countMarked(rows),
-    longestRun: Math.max(longestRun(columns), longestRun(rows)),
-    thickness: area / edges,
     bounds: {
       left,
       top,
