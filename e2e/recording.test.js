@@ -105,3 +105,29 @@ browserTest('a quantity typed with a comma survives being saved again', async (b
   await page.getByText('Sent', { exact: true }).waitFor();
   assert.equal((await firm.manager.get(`/orders/${firm.order.id}`)).total, '60.00');
 });
+
+browserTest('a double tap presses nothing that its first tap brought up', async (browser) => {
+  const { technician, order, addItem } = await firmWithOrder(browser.server);
+  await addItem({ name: 'Burner gasket' });
+  const page = await browser.openPage('phone');
+  await page.clock.install();
+  await signIn(page, technician);
+  const tapOn = async (control) => {
+    const { x, y, width, height } = await control.boundingBox();
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+  };
+  const withoutPause = async (first, second) => {
+    await first.hover();
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
+    await tapOn(first);
+    await page.clock.runFor(100);
+    await tapOn(second);
+    await page.clock.resume();
+  };
+
+  await withoutPause(page.getByText(order.number), addTile(page, 'Burner gasket'));
+  await withoutPause(button(page, 'Start'), button(page, 'Complete'));
+
+  await tab(page, 'Summary').click();
+  await runningTotal(page, '€0.00');
+});

@@ -1,6 +1,7 @@
 import { bindActionCreators } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { mustWait } from '../services/offline/sendingOrder';
 import { selectOrders, selectSignedOrders } from '../store/cache/orderSelectors';
 import {
   dismissEntry,
@@ -13,15 +14,17 @@ import {
 const useAttention = () => {
   const dispatch = useDispatch();
   const orders = useSelector(selectOrders);
+  const refused = useSelector(selectNeedingAttention);
   const actions = useMemo(
     () => bindActionCreators({ retry: retryEntry, dismiss: dismissEntry }, dispatch),
     [dispatch],
   );
   return {
-    refused: useSelector(selectNeedingAttention),
+    refused,
     waiting: useSelector(selectWaiting),
     signedOrders: useSelector(selectSignedOrders),
     isOnDevice: (orderId) => orderId in orders,
+    isHeldUp: (entry) => mustWait(entry, refused),
     ...actions,
   };
 };

@@ -1,12 +1,17 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { weekOf } from '../../../domain/calendar.js';
+import { addDays, weekOf } from '../../../domain/calendar.js';
 import TimeEntryService from '../services/api/timeEntries/TimeEntryService';
-import { withQueuedEntries } from '../services/offline/timeSheet';
+import { countedMinutes, withQueuedEntries } from '../services/offline/timeSheet';
 import { selectEntries } from '../store/outbox/outboxSlice';
-import { addTimeEntry } from '../store/outbox/queueTime';
+import { addTimeEntry, cancelTimeEntry } from '../store/outbox/queueTime';
 import useQuery from './useQuery';
 import useSession from './useSession';
+
+const dayOf = (weekEntries, date) => {
+  const entries = weekEntries.filter((entry) => entry.date === date);
+  return { date, entries, minutes: countedMinutes(entries) };
+};
 
 /**
  * One person's week around a date, queued entries included. Unless it `isWhole`, it holds only those.
@@ -27,14 +32,14 @@ const useTimeEntries = ({ date, userId }) => {
   return {
     week,
     entries,
-    minutes: entries
-      .filter((entry) => entry.syncState !== 'refused')
-      .reduce((total, entry) => total + entry.minutes, 0),
+    minutes: countedMinutes(entries),
+    days: Array.from({ length: 7 }, (_, index) => dayOf(entries, addDays(week.from, index))),
     isWhole: Boolean(data),
     loading,
     error: entries.length ? null : error,
     refresh,
     add: (values) => dispatch(addTimeEntry({ ...values, user_id: values.user_id ?? personId })),
+    cancel: (entry) => dispatch(cancelTimeEntry(entry)),
   };
 };
 

@@ -2,6 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import Button from '../components/atoms/Button';
+import TapShield from '../components/atoms/TapShield';
 import ErrorBoundary from '../components/molecules/ErrorBoundary';
 import { menuEntry } from '../data/menu';
 import useSession from '../hooks/useSession';
@@ -23,7 +24,14 @@ const Page = ({ route, navigation, children }) => {
   const wayOut = navigation.canGoBack() && (
     <Button kind="text" label={t('common.back')} onPress={() => navigation.goBack()} />
   );
-  return !isBuried && <ErrorBoundary wayOut={wayOut}>{children}</ErrorBoundary>;
+  return (
+    !isBuried && (
+      <ErrorBoundary wayOut={wayOut}>
+        {children}
+        {!menuEntry(route.name) && <TapShield />}
+      </ErrorBoundary>
+    )
+  );
 };
 
 /** A reload or a link opens a detail screen on its own, so the role's home is put beneath it. */

@@ -5,7 +5,6 @@ const theme = {
     secondary: '#2D6187',
     tabBar: '#1B3F5C',
     gold: '#D19E0A',
-    goldText: '#967107',
     success: '#367D39',
     warning: '#9B5C00',
     info: '#007A8A',

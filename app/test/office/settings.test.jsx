@@ -30,14 +30,15 @@ test('a manager changes the rates, the time zone and the PDFs’ language', asyn
   const manager = await openSettings('manager');
   await tap(/Company details/);
 
-  await fillIn({ 'VAT rate (%)': '5,5', 'Price per km': '0,455', 'Time zone': 'Europe/Atlantis' });
+  await fillIn({ 'VAT rate (%)': '5,5', 'Price per km': '0,455' });
   await tap('Español', 'radio');
-  await tap('Save');
-  await screen.findByText('Must be a time zone, such as Europe/Madrid');
-  await tap('Use this device’s: Europe/London');
+  await tap('Time zone: UTC');
+  await screen.findByText('This device’s');
+  await fillIn({ 'City, such as Madrid': 'new york' });
+  await tap(/^America\/New York/);
   await tap('Save');
 
-  await screen.findByText('VAT 5.5% · €0.455 per km · Europe/London');
+  await screen.findByText('VAT 5.5% · €0.455 per km · America/New_York');
   expect(await manager.get('/company')).toMatchObject({ language: 'es' });
 });
 

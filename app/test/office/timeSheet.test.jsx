@@ -106,3 +106,26 @@ test('a provider has no time sheet and no warehouse', async () => {
   await screen.findByRole('link', { name: 'Settings' });
   expect(screen.queryByRole('link', { name: /Time sheet|Warehouse|Reports|Users/ })).toBeNull();
 });
+
+test('offline, a sent entry and a waiting one are cancelled and entered again', async () => {
+  const { technician } = await standIn.newFirm();
+  await technician.post('/time-entries', { date: today, start: '08:00', end: '12:00' });
+  await openSheet(technician, '4 h');
+  await goOffline();
+  await addEntry({ start: '13:00', end: '18:00' });
+  await screen.findByText('Total: 9 h');
+
+  await tap('Cancel the entry 13:00–18:00');
+  await tap('Cancel entry');
+  await gone('Cancel this entry?');
+  await tap('Cancel the entry 08:00–12:00');
+  await tap('Cancel entry');
+  await gone('Cancel this entry?');
+  await addEntry({ start: '09:00', end: '15:00' });
+  await screen.findByText('Total: 6 h');
+
+  await goOnline();
+  await gone('Waiting to be sent');
+  await expectEntries(technician, [`${today} 09:00 15:00 360`]);
+  expect(screen.getByText('Total: 6 h')).toBeOnTheScreen();
+});

@@ -75,3 +75,22 @@ test('a technician only views, also offline from a cold start', async () => {
   await screen.findByText('Reserved for open orders');
   expect(screen.queryByRole('button', { name: /Receive|Adjust|Edit item/ })).toBeNull();
 });
+
+test('a movement that was typed is not lost without a question', async () => {
+  const { manager, addItem } = await standIn.newFirm();
+  await addItem();
+  await renderApp(manager);
+  await openFromMenu('Warehouse');
+  await tap(/Burner gasket/);
+  await tap('Receive');
+  await fillIn({ Quantity: '12' });
+
+  await tap('Cancel');
+  await tap('Keep editing');
+  expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('12');
+
+  await tap('Cancel');
+  await tap('Discard');
+  await gone('Discard your changes?');
+  expect(screen.queryByLabelText('Quantity')).toBeNull();
+});

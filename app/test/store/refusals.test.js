@@ -1,6 +1,6 @@
 import { dismissEntry, retryEntry } from '../../src/store/outbox/attention';
 import { addOne, cancelLine, stepLine } from '../../src/store/outbox/queueLines';
-import { addTimeEntry } from '../../src/store/outbox/queueTime';
+import { addTimeEntry, cancelTimeEntry } from '../../src/store/outbox/queueTime';
 import { saveWorkNote, startOrder } from '../../src/store/outbox/queueWork';
 import { Problem } from '../../src/utils/Problem';
 import { newJob, outboxOf } from '../support/job';
@@ -137,4 +137,27 @@ test('work on an order that was cancelled meanwhile is kept aside or kept on the
   ]);
   expect(phone.order(id)).toMatchObject({ status: 'cancelled', total: '0.00' });
   expect((await onServer()).timeline.at(-1).kind).toBe('kept_aside');
+});
+
+test('a time entry that was cancelled while it waited needs no attention if it is refused', async () => {
+  const { phone, technician } = await newJob(standIn);
+  await phone.goOffline();
+  await technician.post('/time-entries', hours(technician, '08:00', '12:00'));
+  await phone.do(addTimeEntry(hours(technician, '11:00', '14:00')));
+  const [{ id, details }] = phone.outbox;
+  await phone.do(cancelTimeEntry({ ...details, id }));
+  await phone.goOnline();
+
+  expect(phone.outbox).toEqual([]);
+  expect((await technician.get('/time-entries')).items).toMatchObject([{ minutes: 240 }]);
+});
+
+test('the technician is told of a cancellation, though their late line is the last event', async () => {
+  const { phone, id, service, manager } = await newJob(standIn);
+  await phone.goOffline();
+  await phone.do(addOne(id, 'services', service));
+  await manager.post(`/orders/${id}/cancel`, { reason: 'Entered twice' });
+  await phone.goOnline();
+
+  expect(phone.state.cache.notices[id]).toMatchObject({ isGone: true });
 });

@@ -99,3 +99,16 @@ test('a change by the office while the customer signs wipes the pad, and says wh
   await screen.findByRole('button', { name: 'Share' });
   expect((await firm.manager.get(`/orders/${order.id}`)).total).toBe('6.00');
 });
+
+test('after a receipt, an order that was refused for stock says that it is ready', async () => {
+  const firm = await standIn.newFirm();
+  const item = await firm.addItem({ qty: '1' });
+  await openOrder(firm.technician, await startedOrder(firm, { item, qty: '2' }));
+  await completeWithSignature();
+  await screen.findByText('Not enough stock: Burner gasket');
+
+  await firm.manager.post(`/stock/${item.id}/movements`, { reason: 'receipt', delta: '1' });
+  await screen.findByText('Ready to finish');
+  await tap('Finish order');
+  await screen.findByRole('button', { name: 'Share' });
+});

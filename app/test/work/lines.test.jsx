@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expectRunningTotal, openOrder, openTab, startedOrder } from '../support/orderScreen';
 import { goOffline, goOnline } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
-import { fillIn, tap } from '../support/user';
+import { confirmWith, fillIn, gone, tap } from '../support/user';
 
 const standIn = withStandIn();
 
@@ -43,6 +43,10 @@ test('a distance ten times the usual is queried before it counts', async () => {
   await screen.findByText(/^Is 405\skm right\?$/);
   await expectRunningTotal('€0.00');
 
+  await confirmWith('Back');
+  await gone(/^Is 405/);
+  expect(screen.getByLabelText('Distance')).toHaveDisplayValue('405');
+  await tap('Add trip');
   await tap(/^Yes, 405/);
   await expectRunningTotal('€243.00');
 });

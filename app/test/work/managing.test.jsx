@@ -52,3 +52,16 @@ test('cancelling takes a reason, and leaves the order read-only', async () => {
     screen.queryAllByRole('button', { name: /^(Add|Find|One|Cancel|Edit|Complete)|quantity/ }),
   ).toEqual([]);
 });
+
+test('an order that is reassigned while its technician has it open says so', async () => {
+  const firm = await standIn.newFirm();
+  const order = await startedOrder(firm);
+  await openOrder(firm.technician, order);
+
+  await firm.manager.patch(`/orders/${order.id}`, { assignee_id: (await firm.addPerson()).id });
+  await screen.findByText(`Order ${order.number} is no longer yours`);
+
+  await tap('Got it');
+  await screen.findByRole('button', { name: 'Open menu' });
+  expect(screen.queryByText('1 of your orders has changed')).toBeNull();
+});

@@ -16,4 +16,10 @@ export default [
     record: presentCompany,
     write: (tx, { body }) => changeCompany(tx, body),
   },
+  {
+    route: 'GET /time-zones',
+    access: 'manager',
+    summary: 'The names of time zones to choose from, which a phone cannot list by itself',
+    handle: () => ({ items: [...new Set(['UTC', ...Intl.supportedValuesOf('timeZone')])] }),
+  },
 ];

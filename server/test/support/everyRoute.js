@@ -96,6 +96,7 @@ export const callsOf = (firm) => {
     'GET /users/:id': [ITS_MANAGER, `/users/${worker.id}`],
     'PATCH /users/:id': [ITS_MANAGER, `/users/${worker.id}`, { hourly_rate: '30' }],
     'POST /users/:id/invite': [ITS_MANAGER, `/users/${worker.id}/invite`],
+    'GET /time-zones': [MANAGERS, '/time-zones'],
     'GET /workload': [MANAGERS, '/workload'],
     'GET /customers': [ALL, '/customers'],
     'POST /customers': [MANAGERS, '/customers', { name: 'Sample', address: '1 Sample Road' }],

@@ -8,19 +8,19 @@ import SheetPanel from '../atoms/SheetPanel';
 import Text from '../atoms/Text';
 
 /** A bottom sheet, open for as long as it is mounted. Its children scroll by themselves. */
-const Sheet = ({ title, swipeable = true, onClose, children }) => {
+const Sheet = ({ title, swipeable = true, fitsContent, onClose, children }) => {
   const { t } = useTranslation();
   return (
     <Overlay label={title} onClose={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-      <SheetPanel swipeable={swipeable} onClose={onClose}>
+      <SheetPanel swipeable={swipeable} fitsContent={fitsContent} onClose={onClose}>
         <View style={styles.heading}>
           <Text role="heading" aria-level={2} variant="title" style={layoutStyles.fill}>
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-        <View style={layoutStyles.fill}>{children}</View>
+        <View style={fitsContent ? styles.fitted : layoutStyles.fill}>{children}</View>
       </SheetPanel>
     </Overlay>
   );
@@ -28,6 +28,7 @@ const Sheet = ({ title, swipeable = true, onClose, children }) => {
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0, backgroundColor: theme.colors.backdrop },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

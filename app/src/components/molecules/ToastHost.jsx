@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import theme from '../../themes/theme';
@@ -13,10 +13,14 @@ const KINDS = {
   info: { icon: 'information', ground: 'text' },
 };
 
-// The library keeps the last toast mounted out of sight, where a screen reader would still find it.
-const renderToast = ({ type, text1, isVisible, hide, props: { action } }) =>
-  isVisible && (
-    <View style={[styles.toast, { backgroundColor: theme.colors[KINDS[type].ground] }]}>
+const LEFT = theme.touch + theme.space.xs;
+const RIGHT = theme.space.xs;
+
+const Message = ({ type, text1, hide, props: { action } }) => {
+  // On a phone it covers the whole title, rather than leave halves of letters at its sides.
+  const minWidth = Math.min(useWindowDimensions().width - LEFT - RIGHT, theme.widths.dialog);
+  return (
+    <View style={[styles.toast, { minWidth, backgroundColor: theme.colors[KINDS[type].ground] }]}>
       <Icon name={KINDS[type].icon} size={20} color="onDark" />
       <Text role="alert" aria-live="polite" variant="small" bold color="onDark" style={styles.text}>
         {text1}
@@ -34,6 +38,10 @@ const renderToast = ({ type, text1, isVisible, hide, props: { action } }) =>
       )}
     </View>
   );
+};
+
+// The library keeps the last toast mounted out of sight, where a screen reader would still find it.
+const renderToast = (toast) => toast.isVisible && <Message {...toast} />;
 
 const config = Object.fromEntries(Object.keys(KINDS).map((kind) => [kind, renderToast]));
 
@@ -49,13 +57,13 @@ const styles = StyleSheet.create({
     gap: theme.space.sm,
     minHeight: theme.touch,
     maxWidth: theme.widths.sheet,
-    marginLeft: theme.touch + theme.space.xs,
-    marginRight: theme.space.xs,
+    marginLeft: LEFT,
+    marginRight: RIGHT,
     paddingHorizontal: theme.space.md,
     borderRadius: theme.radius.md,
     boxShadow: theme.shadow,
   },
-  text: { flexShrink: 1, paddingVertical: theme.space.sm },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: theme.space.sm },
 });
 
 export default ToastHost;

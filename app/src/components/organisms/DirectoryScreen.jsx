@@ -20,26 +20,15 @@ const DirectoryScreen = ({ title, search, views, list, renderItem, empty, create
         <SearchBox label={search.label} onSearch={search.onSearch} debounced={search.debounced} />
         {views && <ChoiceChips hideLabel label={t('common.show')} {...views} />}
       </View>
-      <PagedList list={list} renderItem={renderItem} empty={search.isActive ? noMatch : empty} />
+      <PagedList
+        asCard
+        list={list}
+        renderItem={renderItem}
+        empty={search.isActive ? noMatch : empty}
+      />
     </Screen>
   );
 };
-
-/** The two views that every directory has, whose values are the records' `active`. */
-export const activeViews = (t, value, onChange) => ({
-  value,
-  onChange,
-  options: [
-    { value: true, label: t('common.activation.active') },
-    { value: false, label: t('common.activation.inactive') },
-  ],
-});
-
-export const noneDeactivated = (t) => ({
-  icon: 'archive-outline',
-  title: t('common.activation.none'),
-  text: t('common.activation.noneHint'),
-});
 
 const styles = StyleSheet.create({ tools: { gap: theme.space.sm, padding: theme.space.lg } });
 

@@ -1,22 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { siteAddress } from '../../../../domain/devices.js';
 import { useFormat } from '../../context/formatContext';
-import { DEVICE_ICONS } from '../../data/icons';
 import layoutStyles from '../../styles/layoutStyles';
 import orderColors from '../../styles/orderColors';
 import theme from '../../themes/theme';
-import Flag from '../atoms/Flag';
 import Icon from '../atoms/Icon';
 import Text from '../atoms/Text';
 import Touchable from '../atoms/Touchable';
+import DeviceTypeFlag from '../molecules/DeviceTypeFlag';
 import OrderFlags from '../molecules/OrderFlags';
 import OrderSnags from '../molecules/OrderSnags';
 import StatusChip from '../molecules/StatusChip';
 
 /** `children` go under the problem. Given `selected`, the card is a checkbox. */
 const OrderCard = ({ order, selected, onPress, style, children, ...props }) => {
-  const { t } = useTranslation();
   const format = useFormat();
   const { color, tint, ink } = orderColors(order, format.today());
   const isCheckbox = selected !== undefined;
@@ -53,11 +50,7 @@ const OrderCard = ({ order, selected, onPress, style, children, ...props }) => {
         <OrderSnags order={order} />
         {children}
         <View style={[layoutStyles.wrap, styles.foot]}>
-          <Flag
-            bold={false}
-            icon={DEVICE_ICONS[order.device.type]}
-            label={t(`common.deviceType.${order.device.type}`)}
-          />
+          <DeviceTypeFlag device={order.device} />
           <OrderFlags order={order} withoutHold />
           <Text variant="small" bold color={ink} style={styles.date}>
             {format.nearDate(order.due_date)}

@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import layoutStyles from '../../styles/layoutStyles';
 import theme from '../../themes/theme';
-import EmptyState from '../molecules/EmptyState';
-import LoadState from '../molecules/LoadState';
+import ListPlaceholder from '../molecules/ListPlaceholder';
 import usePullToRefresh from '../molecules/usePullToRefresh';
 
 // Lists put their newest row first, where it should come into sight.
@@ -12,21 +11,26 @@ const NO_ANCHORING = { disabled: true };
 /**
  * A list that mounts only the rows in sight and asks for more at its end. `list` is
  * `{ items, loading, error, refresh?, loadMore? }`, and `empty` holds the props of an EmptyState.
+ * With `asCard`, the rows form one card in a window too wide for them to reach its edges.
  */
-const PagedList = ({ list, renderItem, empty, header, footer, wide, ...props }) => {
-  const { items = [], loading, error, refresh, loadMore } = list;
+const PagedList = ({ list, renderItem, empty, header, footer, wide, asCard, ...props }) => {
+  const { items = [], refresh, loadMore } = list;
   const column = [layoutStyles.column, wide && layoutStyles.desk];
   const pull = usePullToRefresh(refresh);
-  const isWaiting = loading || error;
+  const isCard = useWindowDimensions().width > theme.widths.readable && asCard;
+  const frameOf = (index) =>
+    isCard && [styles.card, index === 0 && styles.top, index === items.length - 1 && styles.bottom];
   return (
     <FlashList
       data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => <View style={column}>{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={column}>
+          <View style={frameOf(index)}>{renderItem(item, index)}</View>
+        </View>
+      )}
       ListHeaderComponent={header && <View style={column}>{header}</View>}
-      ListEmptyComponent={
-        isWaiting ? <LoadState error={error} onRetry={refresh} /> : <EmptyState {...empty} />
-      }
+      ListEmptyComponent={<ListPlaceholder list={list} empty={empty} />}
       ListFooterComponent={<View style={[column, styles.end]}>{footer}</View>}
       onEndReached={loadMore && (() => loadMore())}
       onEndReachedThreshold={1}
@@ -38,6 +42,19 @@ const PagedList = ({ list, renderItem, empty, header, footer, wide, ...props }) 
   );
 };
 
-const styles = StyleSheet.create({ end: { paddingBottom: theme.space.lg } });
+const { colors, radius, space } = theme;
+
+const styles = StyleSheet.create({
+  end: { paddingBottom: space.lg },
+  card: {
+    overflow: 'hidden',
+    marginHorizontal: space.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+  },
+  top: { borderTopWidth: 1, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
+  bottom: { borderBottomLeftRadius: radius.md, borderBottomRightRadius: radius.md },
+});
 
 export default PagedList;

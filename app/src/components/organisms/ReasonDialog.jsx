@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { reasonSchema } from '../../../../domain/schemas/orders.js';
 import Text from '../atoms/Text';
-import Dialog from '../molecules/Dialog';
-import DialogActions from '../molecules/DialogActions';
-import Form from '../molecules/form/Form';
 import FormChoice from '../molecules/form/FormChoice';
-import FormSubmit from '../molecules/form/FormSubmit';
 import FormText from '../molecules/form/FormText';
+import FormDialog from './FormDialog';
 
 const BLANK = { reason: '' };
 
@@ -18,24 +15,28 @@ const ReasonDialog = ({ title, text, confirmLabel, suggestions, danger, onConfir
     onClose();
   };
   return (
-    <Dialog title={title} dismissable={false} onClose={onClose}>
-      <Form schema={reasonSchema} initialValues={BLANK} onSubmit={confirm} guard={false}>
-        {Boolean(text) && <Text>{text}</Text>}
-        {suggestions && (
-          <FormChoice
-            name="reason"
-            label={t('common.usualReasons')}
-            hideLabel
-            error={undefined}
-            options={suggestions.map((reason) => ({ value: reason, label: reason }))}
-          />
-        )}
-        <FormText name="reason" label={t('common.reason')} multiline />
-        <DialogActions cancelLabel={t('common.back')} onCancel={onClose}>
-          <FormSubmit quiet kind={danger ? 'danger' : 'primary'} label={confirmLabel} />
-        </DialogActions>
-      </Form>
-    </Dialog>
+    <FormDialog
+      title={title}
+      schema={reasonSchema}
+      initialValues={BLANK}
+      submitLabel={confirmLabel}
+      cancelLabel={t('common.back')}
+      danger={danger}
+      onSubmit={confirm}
+      onClose={onClose}
+    >
+      {Boolean(text) && <Text>{text}</Text>}
+      {suggestions && (
+        <FormChoice
+          name="reason"
+          label={t('common.usualReasons')}
+          hideLabel
+          error={undefined}
+          options={suggestions.map((reason) => ({ value: reason, label: reason }))}
+        />
+      )}
+      <FormText name="reason" label={t('common.reason')} multiline />
+    </FormDialog>
   );
 };
 

@@ -6,14 +6,15 @@ import Text from '../../components/atoms/Text';
 import Form from '../../components/molecules/form/Form';
 import FormSubmit from '../../components/molecules/form/FormSubmit';
 import FormText from '../../components/molecules/form/FormText';
-import useCompanySetup from '../../hooks/useCompanySetup';
+import CurrencyField from '../../components/organisms/CurrencyField';
+import useSaveCompany from '../../hooks/useSaveCompany';
 import useSession from '../../hooks/useSession';
 import AuthFrame from './AuthFrame';
 
 const CompanySetupScreen = () => {
   const { t, i18n } = useTranslation();
   const { signOut } = useSession();
-  const save = useCompanySetup();
+  const save = useSaveCompany();
   const start = {
     name: '',
     currency: getLocales()[0].currencyCode ?? 'EUR',
@@ -31,14 +32,7 @@ const CompanySetupScreen = () => {
         guard={false}
       >
         <FormText name="name" label={t('auth.setup.name')} autoCapitalize="words" />
-        <FormText
-          name="currency"
-          label={t('auth.setup.currency')}
-          hint={t('auth.setup.currencyHint')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={3}
-        />
+        <CurrencyField />
         <FormText name="vat_rate" label={t('auth.setup.vatRate')} />
         <FormText name="km_rate" label={t('auth.setup.kmRate')} hint={t('auth.setup.kmRateHint')} />
         <Text variant="small" color="muted">

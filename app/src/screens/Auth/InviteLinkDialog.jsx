@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { note, required } from '../../../../domain/schemas/fields.js';
-import Dialog from '../../components/molecules/Dialog';
-import DialogActions from '../../components/molecules/DialogActions';
-import Form from '../../components/molecules/form/Form';
-import FormSubmit from '../../components/molecules/form/FormSubmit';
 import FormText from '../../components/molecules/form/FormText';
+import FormDialog from '../../components/organisms/FormDialog';
 import { readInviteLink } from '../../helpers/inviteLink';
 
 const linkSchema = object({ link: required(note()) }).meta({
@@ -19,22 +16,25 @@ const InviteLinkDialog = ({ onInvite, onClose }) => {
     onInvite(readInviteLink(link));
   };
   return (
-    <Dialog title={t('auth.paste.title')} onClose={onClose}>
-      <Form schema={linkSchema} initialValues={{ link: '' }} onSubmit={submit} guard={false}>
-        <FormText
-          name="link"
-          label={t('auth.paste.label')}
-          hint={t('auth.paste.hint')}
-          multiline
-          autoFocus
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <DialogActions onCancel={onClose}>
-          <FormSubmit quiet label={t('auth.paste.submit')} />
-        </DialogActions>
-      </Form>
-    </Dialog>
+    <FormDialog
+      title={t('auth.paste.title')}
+      schema={linkSchema}
+      initialValues={{ link: '' }}
+      submitLabel={t('auth.paste.submit')}
+      guard={false}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <FormText
+        name="link"
+        label={t('auth.paste.label')}
+        hint={t('auth.paste.hint')}
+        multiline
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </FormDialog>
   );
 };
 

@@ -36,6 +36,7 @@ const REQUESTS = {
     OrderService.cancelLine(entry.orderId, kind, lineId, asChange(entry)),
 
   time_entry: (entry, details) => TimeEntryService.create(asRecord(entry, details)),
+  cancel_time_entry: (_, { timeEntryId }) => TimeEntryService.cancel(timeEntryId),
 };
 
 /** The request that delivers an outbox entry. A `finish` takes two, which the sender makes. */

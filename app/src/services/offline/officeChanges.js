@@ -8,10 +8,14 @@ const mergeChange = (changes, [field, change]) => {
   return earlier && merged.from === merged.to ? others : { ...others, [field]: merged };
 };
 
+const movesOffList = ({ kind, details }) =>
+  kind === 'completed' || kind === 'cancelled' || (kind === 'changed' && 'assignee' in details);
+
 const noticeAfter = (notice, before, after, userId) => {
   const { number } = before;
   if (!isOnListOf(userId, after)) {
-    return after?.timeline.at(-1).user_id === userId ? null : { number, isGone: true, changes: {} };
+    const isOwnDoing = after?.timeline.findLast(movesOffList)?.user_id === userId;
+    return isOwnDoing ? null : { number, isGone: true, changes: {} };
   }
   const known = new Set(before.timeline.map((event) => event.id));
   const changes = after.timeline

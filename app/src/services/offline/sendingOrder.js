@@ -1,5 +1,8 @@
-/** Entries in one lane depend on each other. A time entry depends on nothing. */
-export const laneOf = (entry) => entry.orderId ?? entry.id;
+/** The line or the time entry that an entry corrects, whose own entry may still be in the outbox. */
+export const correctedId = ({ details }) => details.lineId ?? details.timeEntryId;
+
+/** Entries in one lane depend on each other. A time entry shares one only with its cancellation. */
+export const laneOf = (entry) => entry.orderId ?? correctedId(entry) ?? entry.id;
 
 export const isWaiting = (entry) => entry.status === 'waiting';
 

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isRefused, isWaiting } from '../../services/offline/sendingOrder';
+import { correctedId, isRefused, isWaiting } from '../../services/offline/sendingOrder';
 import { selectEntries, selectEntry } from './outboxSlice';
 import { queue } from './queueWork';
 
@@ -22,13 +22,13 @@ export const retryEntry = (id, corrections) => (dispatch, getState) =>
     }),
   );
 
-/** Gives up an entry that needs attention, along with later corrections to the line that it added. */
+/** Gives up an entry that needs attention, along with later corrections to what it added. */
 export const dismissEntry = (id) => (dispatch, getState) =>
   dispatch(
     queue(({ remove }) => {
       const entry = selectNeedingAttention(getState()).find((each) => each.id === id);
       if (!entry) return undefined;
-      const corrections = selectWaiting(getState()).filter((each) => each.details.lineId === id);
+      const corrections = selectWaiting(getState()).filter((each) => correctedId(each) === id);
       return remove([...(isRefused(entry) ? corrections : []), entry]);
     }),
   );

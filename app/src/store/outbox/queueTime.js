@@ -31,3 +31,9 @@ export const addTimeEntry = (values) => async (dispatch, getState) => {
     }),
   );
 };
+
+/** Queued even behind an entry that still waits, since a try of that may have arrived unanswered. */
+export const cancelTimeEntry = ({ id, date, start, end }) =>
+  queue(({ add }) =>
+    add({ type: 'cancel_time_entry', details: { timeEntryId: id, date, start, end } }),
+  );

@@ -1,6 +1,7 @@
 import OrderService from '../../services/api/orders/OrderService';
 import { requestFor } from '../../services/offline/entryRequests';
 import {
+  correctedId,
   isFinish,
   isRefused,
   laneOf,
@@ -52,10 +53,10 @@ const deliverWrite = (entry) => async (dispatch) => {
     : { status: 'sent' };
 };
 
-// The server never had the line, so a correction goes into the refused entry, which gets a new try.
-const correctRefusedLine = (correction, refused) =>
+// The server never had it, so a correction goes into the refused entry, which gets a new try.
+const correctRefused = (correction, refused) =>
   editOutbox(async ({ put, remove }) => {
-    if (correction.type === 'cancel_line') return remove([refused, correction]);
+    if (correction.type !== 'change_line') return remove([refused, correction]);
     const details = { ...refused.details, quantity: correction.details.quantity };
     await put({ ...refused, details, status: 'waiting', problem: undefined });
     return remove([correction]);
@@ -68,9 +69,9 @@ const correctRefusedLine = (correction, refused) =>
 export const sendOutbox = () => async (dispatch, getState) => {
   const stalledLanes = new Set();
   for (let entry; (entry = nextToSend(selectEntries(getState()), stalledLanes));) {
-    const addition = selectEntry(getState(), entry.details.lineId);
+    const addition = selectEntry(getState(), correctedId(entry));
     if (addition && isRefused(addition)) {
-      await dispatch(correctRefusedLine(entry, addition));
+      await dispatch(correctRefused(entry, addition));
       continue;
     }
     const deliver = isFinish(entry) ? deliverFinish : deliverWrite;

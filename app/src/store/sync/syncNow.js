@@ -3,6 +3,7 @@ import OrderService from '../../services/api/orders/OrderService';
 import SyncService from '../../services/api/sync/SyncService';
 import { TIME_ENTRIES_PATH } from '../../services/api/timeEntries/TimeEntryService';
 import { isOnListOf } from '../../services/offline/officeChanges';
+import { changesHours } from '../../services/offline/timeSheet';
 import { attempt } from '../../utils/Problem';
 import { cursorRefused, orderOpened, synced } from '../cache/cacheSlice';
 import { rereadPath } from '../cache/queries';
@@ -50,7 +51,7 @@ const dropSettledEntries = () => async (dispatch, getState) => {
     (entry) => entry.status === 'sent' || wasFinishedBySomebodyElse(entry, getState().cache.orders),
   );
   if (!settled.length) return;
-  if (settled.some((entry) => entry.type === 'time_entry')) {
+  if (settled.some(changesHours)) {
     await dispatch(rereadPath(TIME_ENTRIES_PATH));
   }
   await dispatch(editOutbox(({ remove }) => remove(settled)));

@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { isManager } from '../../../../../domain/roles.js';
 import Text from '../../../components/atoms/Text';
 import ListRow from '../../../components/molecules/ListRow';
-import DirectoryScreen, {
-  activeViews,
-  noneDeactivated,
-} from '../../../components/organisms/DirectoryScreen';
+import DirectoryScreen from '../../../components/organisms/DirectoryScreen';
 import { ROUTES } from '../../../data/routes';
+import { activeViews, noneDeactivated } from '../../../helpers/directoryViews';
 import { useCustomers } from '../../../hooks/useCustomers';
 import useSession from '../../../hooks/useSession';
 

@@ -30,6 +30,7 @@ const SavedDocumentsScreen = ({ navigation }) => {
   return (
     <Screen title={t('work.files.savedDocuments')} scroll={false}>
       <PagedList
+        asCard
         list={{ items: files }}
         keyExtractor={({ name }) => name}
         renderItem={renderFile}

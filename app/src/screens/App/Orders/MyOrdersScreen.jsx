@@ -32,7 +32,7 @@ const DayCard = ({ order, onPress }) => {
   const { t } = useTranslation();
   return (
     <OrderCard order={order} onPress={onPress} style={listStyles.card}>
-      {order.finish && <Flag icon="draw-pen" color="warning" label={t('orders.mine.signed')} />}
+      {order.finish && <Flag icon="draw-pen" color="warning" label={t('sync.signed')} />}
       {order.unsentCount > 0 && (
         <Flag
           icon="cloud-upload-outline"

@@ -3,6 +3,7 @@ import Section from '../../../components/molecules/Section';
 import SectionNote from '../../../components/molecules/SectionNote';
 import FigureTable from '../../../components/organisms/FigureTable';
 import { useFormat } from '../../../context/formatContext';
+import { withUnit } from '../../../helpers/lineText';
 
 const ICONS = { parts: 'package-variant-closed', services: 'wrench' };
 
@@ -18,7 +19,7 @@ const Breakdown = ({ kind, lines }) => {
     key: id,
     title: name,
     detail: sku,
-    texts: [[format.number(qty), unit].filter(Boolean).join(' '), format.money(amount)],
+    texts: [withUnit(qty, unit, format), format.money(amount)],
   });
 
   return (

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { addMonths, monthOf } from '../../../../../domain/calendar.js';
 import Button from '../../../components/atoms/Button';
 import Text from '../../../components/atoms/Text';
+import ListHeader from '../../../components/molecules/ListHeader';
 import ListRow from '../../../components/molecules/ListRow';
 import Screen from '../../../components/molecules/Screen';
 import Section from '../../../components/molecules/Section';
@@ -13,7 +13,6 @@ import { useFormat } from '../../../context/formatContext';
 import { ROUTES } from '../../../data/routes';
 import { usePayroll } from '../../../hooks/useReports';
 import useToday from '../../../hooks/useToday';
-import theme from '../../../themes/theme';
 
 const MONTHS_OFFERED = 72;
 
@@ -26,7 +25,7 @@ const NewRun = ({ running, onRun }) => {
     addMonths(thisMonth, -back),
   ).map((value) => ({ value, label: format.month(value) }));
   return (
-    <View style={styles.header}>
+    <ListHeader title={t('reports.payroll.earlier')}>
       <Section icon="cash-clock" title={t('reports.payroll.newRun')}>
         <Select
           label={t('reports.payroll.month')}
@@ -37,10 +36,7 @@ const NewRun = ({ running, onRun }) => {
         />
         <Button label={t('reports.payroll.run')} loading={running} onPress={() => onRun(month)} />
       </Section>
-      <Text role="heading" aria-level={2} variant="heading">
-        {t('reports.payroll.earlier')}
-      </Text>
-    </View>
+    </ListHeader>
   );
 };
 
@@ -77,6 +73,7 @@ const PayrollScreen = ({ navigation }) => {
   return (
     <Screen title={t('reports.payroll.title')} scroll={false}>
       <PagedList
+        asCard
         list={runs}
         header={<NewRun running={running} onRun={runMonth} />}
         renderItem={(item) => <RunRow run={item} onPress={() => open(item)} />}
@@ -85,11 +82,5 @@ const PayrollScreen = ({ navigation }) => {
     </Screen>
   );
 };
-
-const { space } = theme;
-
-const styles = StyleSheet.create({
-  header: { gap: space.lg, padding: space.lg, paddingBottom: space.sm },
-});
 
 export default PayrollScreen;

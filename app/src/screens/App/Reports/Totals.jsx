@@ -5,11 +5,13 @@ import Section from '../../../components/molecules/Section';
 import Tile from '../../../components/molecules/Tile';
 import ValueRow from '../../../components/molecules/ValueRow';
 import { useFormat } from '../../../context/formatContext';
+import { withUnit } from '../../../helpers/lineText';
 import layoutStyles from '../../../styles/layoutStyles';
 
 const Totals = ({ report }) => {
   const { t } = useTranslation();
-  const { money, number } = useFormat();
+  const format = useFormat();
+  const { money, number } = format;
   return (
     <>
       <View style={layoutStyles.wrap}>
@@ -26,7 +28,7 @@ const Totals = ({ report }) => {
         <ValueRow label={t('reports.vat')} value={money(report.vat)} />
         <ValueRow label={t('reports.warrantyCost')} value={money(report.warranty_cost)} />
         <ValueRow label={t('reports.travelCost')} value={money(report.travel_cost)} />
-        <ValueRow label={t('reports.distance')} value={`${number(report.km)} km`} />
+        <ValueRow label={t('reports.distance')} value={withUnit(report.km, 'km', format)} />
         <Text variant="small" color="muted">
           {t('reports.warrantyNote')}
         </Text>

@@ -1,54 +1,29 @@
-import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { companySchema } from '../../../../../domain/schemas/company.js';
-import Button from '../../../components/atoms/Button';
 import FieldRow from '../../../components/molecules/FieldRow';
 import Form from '../../../components/molecules/form/Form';
 import FormChoice from '../../../components/molecules/form/FormChoice';
-import { useFormField } from '../../../components/molecules/form/formContext';
 import FormSubmit from '../../../components/molecules/form/FormSubmit';
 import FormText from '../../../components/molecules/form/FormText';
 import Screen from '../../../components/molecules/Screen';
 import Section from '../../../components/molecules/Section';
 import ValueRow from '../../../components/molecules/ValueRow';
+import CurrencyField from '../../../components/organisms/CurrencyField';
 import { LANGUAGE_OPTIONS } from '../../../data/languages';
 import { blameField } from '../../../helpers/refusedField';
 import { showToast } from '../../../helpers/toasts';
-import useCompanySetup from '../../../hooks/useCompanySetup';
+import useSaveCompany from '../../../hooks/useSaveCompany';
 import useSession from '../../../hooks/useSession';
+import TimeZoneField from './TimeZoneField';
 
 const editable = (company) =>
   Object.fromEntries(Object.keys(companySchema.fields).map((name) => [name, company[name]]));
 
-const TimeZoneField = () => {
-  const { t } = useTranslation();
-  const { value, onChange } = useFormField('time_zone');
-  const [{ timeZone: zone }] = getCalendars();
-  return (
-    <>
-      <FormText
-        name="time_zone"
-        label={t('settings.company.timeZone')}
-        hint={t('settings.company.timeZoneHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      {Boolean(zone) && zone !== value && (
-        <Button
-          kind="outlined"
-          label={t('settings.company.useDeviceZone', { zone })}
-          onPress={() => onChange(zone)}
-        />
-      )}
-    </>
-  );
-};
-
 const CompanyEditorScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { company } = useSession();
-  const saveCompany = useCompanySetup();
+  const saveCompany = useSaveCompany();
   const [start] = useState(() => editable(company));
 
   const save = async (values) => {
@@ -76,14 +51,7 @@ const CompanyEditorScreen = ({ navigation }) => {
           {company.has_orders ? (
             <ValueRow label={t('auth.setup.currency')} value={company.currency} />
           ) : (
-            <FormText
-              name="currency"
-              label={t('auth.setup.currency')}
-              hint={t('auth.setup.currencyHint')}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              maxLength={3}
-            />
+            <CurrencyField />
           )}
         </Section>
         <Section icon="file-document-outline" title={t('settings.company.letterhead')}>

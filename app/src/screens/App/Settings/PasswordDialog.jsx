@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../../domain/limits.js';
 import { changePasswordSchema } from '../../../../../domain/schemas/accounts.js';
-import Dialog from '../../../components/molecules/Dialog';
-import DialogActions from '../../../components/molecules/DialogActions';
-import Form from '../../../components/molecules/form/Form';
-import FormSubmit from '../../../components/molecules/form/FormSubmit';
 import FormText from '../../../components/molecules/form/FormText';
+import FormDialog from '../../../components/organisms/FormDialog';
 import { showToast } from '../../../helpers/toasts';
 import { usePasswordChange } from '../../../hooks/useSettings';
 
@@ -22,24 +19,25 @@ const PasswordDialog = ({ onClose }) => {
   };
 
   return (
-    <Dialog title={t('settings.password.title')} dismissable={false} onClose={onClose}>
-      <Form schema={changePasswordSchema} initialValues={BLANK} onSubmit={submit} guard={false}>
-        <FormText
-          name="current_password"
-          label={t('settings.password.current')}
-          autoComplete="current-password"
-        />
-        <FormText
-          name="password"
-          label={t('settings.password.new')}
-          hint={t('settings.password.hint', { min: LIMITS.passwordMinLength })}
-          autoComplete="new-password"
-        />
-        <DialogActions onCancel={onClose}>
-          <FormSubmit quiet />
-        </DialogActions>
-      </Form>
-    </Dialog>
+    <FormDialog
+      title={t('settings.password.title')}
+      schema={changePasswordSchema}
+      initialValues={BLANK}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <FormText
+        name="current_password"
+        label={t('settings.password.current')}
+        autoComplete="current-password"
+      />
+      <FormText
+        name="password"
+        label={t('settings.password.new')}
+        hint={t('settings.password.hint', { min: LIMITS.passwordMinLength })}
+        autoComplete="new-password"
+      />
+    </FormDialog>
   );
 };
 

@@ -1,12 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/molecules/ListRow';
-import DirectoryScreen, {
-  activeViews,
-  noneDeactivated,
-} from '../../../components/organisms/DirectoryScreen';
+import DirectoryScreen from '../../../components/organisms/DirectoryScreen';
 import { useFormat } from '../../../context/formatContext';
 import { ROUTES } from '../../../data/routes';
+import { activeViews, noneDeactivated } from '../../../helpers/directoryViews';
 import usePriceList from '../../../hooks/usePriceList';
 
 const PriceListScreen = ({ navigation: { navigate } }) => {

@@ -3,15 +3,14 @@ import { newServiceSchema } from '../../../../../domain/schemas/catalog.js';
 import FormText from '../../../components/molecules/form/FormText';
 import Section from '../../../components/molecules/Section';
 import ActivationButton from '../../../components/organisms/ActivationButton';
+import PriceField from '../../../components/organisms/PriceField';
 import RecordEditor from '../../../components/organisms/RecordEditor';
-import { useFormat } from '../../../context/formatContext';
 import { usePricedService } from '../../../hooks/useSettings';
 
 const BLANK = { name: '', price: '' };
 
 const ServiceEditorScreen = ({ route }) => {
   const { t } = useTranslation();
-  const { currency } = useFormat();
   const record = usePricedService(route.params?.id);
 
   return (
@@ -23,12 +22,7 @@ const ServiceEditorScreen = ({ route }) => {
     >
       <Section icon="tag-outline" title={t('settings.priceList.service')}>
         <FormText name="name" label={t('warehouse.name')} />
-        <FormText
-          name="price"
-          label={t('warehouse.price')}
-          hint={t('settings.priceList.priceHint')}
-          suffix={currency}
-        />
+        <PriceField />
       </Section>
       {record.data && (
         <ActivationButton

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { signerSchema } from '../../../../../domain/schemas/orders.js';
 import Form from '../../../components/molecules/form/Form';
-import LoadState from '../../../components/molecules/LoadState';
 import Screen from '../../../components/molecules/Screen';
 import { ROUTES } from '../../../data/routes';
 import { unwrap } from '../../../helpers/unwrap';
 import useOrder from '../../../hooks/useOrder';
+import MissingOrder from '../Work/MissingOrder';
 import { recordParams } from '../Work/recordParams';
 import SigningSheet from './SigningSheet';
 
@@ -48,7 +48,7 @@ const SignatureScreen = ({ route, navigation }) => {
           />
         </Form>
       ) : (
-        <LoadState error={error} onRetry={refresh} />
+        <MissingOrder id={id} error={error} onRetry={refresh} />
       )}
     </Screen>
   );

@@ -2,14 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { lineChangeSchemas } from '../../../../../domain/schemas/orders.js';
 import { newTimeEntrySchema } from '../../../../../domain/schemas/timeSheet.js';
 import { LINE_FIELDS } from '../../../../../domain/lines.js';
-import Dialog from '../../../components/molecules/Dialog';
-import DialogActions from '../../../components/molecules/DialogActions';
-import Form from '../../../components/molecules/form/Form';
 import FormDate from '../../../components/molecules/form/FormDate';
-import FormSubmit from '../../../components/molecules/form/FormSubmit';
 import FormText from '../../../components/molecules/form/FormText';
 import FormTime from '../../../components/molecules/form/FormTime';
 import Notice from '../../../components/molecules/Notice';
+import FormDialog from '../../../components/organisms/FormDialog';
 import { problemText } from '../../../helpers/problemText';
 
 const quantityForm = ({ details: { kind, quantity } }, t) => {
@@ -36,10 +33,10 @@ const timeEntryForm = ({ details, problem }, t) => {
     fields: (
       <>
         {isUnlinked && <Notice text={t('sync.correct.unlinked')} />}
-        <FormDate name="date" label={t('sync.correct.date')} />
-        <FormTime name="start" label={t('sync.correct.start')} />
-        <FormTime name="end" label={t('sync.correct.end')} />
-        <FormText name="break_min" label={t('sync.correct.break')} />
+        <FormDate name="date" label={t('timeSheet.date')} />
+        <FormTime name="start" label={t('timeSheet.start')} />
+        <FormTime name="end" label={t('timeSheet.end')} endsDay />
+        <FormText name="break_min" label={t('timeSheet.break')} />
       </>
     ),
   };
@@ -58,15 +55,17 @@ const CorrectionDialog = ({ entry, title, onSend, onClose }) => {
     onClose();
   };
   return (
-    <Dialog title={title} dismissable={false} onClose={onClose}>
-      <Form schema={schema} initialValues={initialValues} onSubmit={send} guard={false}>
-        <Notice kind="warning" text={problemText(entry.problem)} />
-        {fields}
-        <DialogActions onCancel={onClose}>
-          <FormSubmit quiet label={t('sync.sendAgain')} />
-        </DialogActions>
-      </Form>
-    </Dialog>
+    <FormDialog
+      title={title}
+      schema={schema}
+      initialValues={initialValues}
+      submitLabel={t('sync.sendAgain')}
+      onSubmit={send}
+      onClose={onClose}
+    >
+      <Notice kind="warning" text={problemText(entry.problem)} />
+      {fields}
+    </FormDialog>
   );
 };
 

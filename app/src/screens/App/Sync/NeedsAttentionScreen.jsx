@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/atoms/Button';
+import Flag from '../../../components/atoms/Flag';
 import Text from '../../../components/atoms/Text';
 import EmptyState from '../../../components/molecules/EmptyState';
 import ListRow from '../../../components/molecules/ListRow';
@@ -47,7 +48,7 @@ const SyncNow = () => {
 const NeedsAttentionScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { refused, waiting, signedOrders, isOnDevice, retry, dismiss } = useAttention();
+  const { refused, waiting, signedOrders, isOnDevice, isHeldUp, retry, dismiss } = useAttention();
   const changedOrderIds = Object.keys(useOfficeChanges().notices);
   const { isStorageFull } = useSyncStatus();
   const openOrder = (id) => navigation.navigate(ROUTES.Order, { id });
@@ -102,7 +103,11 @@ const NeedsAttentionScreen = ({ navigation }) => {
               key={entry.id}
               title={entryTitle(entry, t, format)}
               subtitle={entrySubtitle(entry, t, format)}
-            />
+            >
+              {isHeldUp(entry) && (
+                <Flag icon="alert" color="warning" label={t('sync.finish.blocked')} />
+              )}
+            </ListRow>
           ))}
         </Section>
       )}

@@ -34,7 +34,7 @@ const Entry = ({ entry, onCancel, onOpenRefused }) => {
     <ListRow
       title={`${start}–${end}`}
       subtitle={facts.filter(Boolean).join(' · ')}
-      right={syncState === 'sent' ? cancel : undefined}
+      right={syncState === 'refused' ? undefined : cancel}
       onPress={syncState === 'refused' ? onOpenRefused : undefined}
       style={styles.entry}
     >
@@ -45,13 +45,10 @@ const Entry = ({ entry, onCancel, onOpenRefused }) => {
   );
 };
 
-const Day = ({ date, isToday, entries, onAdd, ...handlers }) => {
+const Day = ({ date, isToday, entries, minutes, onAdd, ...handlers }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const name = format.day(date);
-  const minutes = entries
-    .filter(({ syncState }) => syncState !== 'refused')
-    .reduce((total, entry) => total + entry.minutes, 0);
   return (
     <>
       <View style={[styles.heading, isToday && styles.today]}>

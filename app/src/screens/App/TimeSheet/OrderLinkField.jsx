@@ -5,7 +5,7 @@ import ListRow from '../../../components/molecules/ListRow';
 import PickerButton from '../../../components/molecules/PickerButton';
 import StatusChip from '../../../components/molecules/StatusChip';
 import PickerSheet from '../../../components/organisms/PickerSheet';
-import { useOrdersToLink } from '../../../hooks/useTimeSheet';
+import useOrdersToLink from '../../../hooks/useOrdersToLink';
 
 const OrderPicker = ({ personId, onPick, onClose }) => {
   const { t } = useTranslation();

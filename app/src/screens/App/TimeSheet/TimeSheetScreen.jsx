@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { addDays, isCalendarDate } from '../../../../../domain/calendar.js';
+import { isCalendarDate } from '../../../../../domain/calendar.js';
 import { isManager } from '../../../../../domain/roles.js';
 import ConfirmDialog from '../../../components/molecules/ConfirmDialog';
 import LoadState from '../../../components/molecules/LoadState';
@@ -13,21 +13,17 @@ import { ROUTES } from '../../../data/routes';
 import { showToast } from '../../../helpers/toasts';
 import useSession from '../../../hooks/useSession';
 import useTimeEntries from '../../../hooks/useTimeEntries';
-import { useCancelEntry } from '../../../hooks/useTimeSheet';
 import useToday from '../../../hooks/useToday';
 import theme from '../../../themes/theme';
 import Day from './Day';
 import PersonSelect from './PersonSelect';
 import WeekHeading from './WeekHeading';
 
-const daysOf = (week) => Array.from({ length: 7 }, (_, index) => addDays(week.from, index));
-
-const CancelDialog = ({ entry, onClose }) => {
+const CancelDialog = ({ entry, onCancel, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const cancelEntry = useCancelEntry();
   const cancel = async () => {
-    await cancelEntry(entry.id);
+    await onCancel(entry);
     showToast(t('timeSheet.cancel.done'));
   };
   return (
@@ -91,20 +87,25 @@ const TimeSheetScreen = ({ navigation, route: { params = {} } }) => {
         {sheet.loading || sheet.error ? (
           <LoadState error={sheet.error} onRetry={sheet.refresh} />
         ) : (
-          daysOf(week).map((day) => (
+          sheet.days.map((day) => (
             <Day
-              key={day}
-              date={day}
-              isToday={day === today}
-              entries={entries.filter((entry) => entry.date === day)}
-              onAdd={() => add(day)}
+              key={day.date}
+              {...day}
+              isToday={day.date === today}
+              onAdd={() => add(day.date)}
               onCancel={setCancelling}
               onOpenRefused={() => navigation.navigate(ROUTES.NeedsAttention)}
             />
           ))
         )}
       </View>
-      {cancelling && <CancelDialog entry={cancelling} onClose={() => setCancelling(null)} />}
+      {cancelling && (
+        <CancelDialog
+          entry={cancelling}
+          onCancel={sheet.cancel}
+          onClose={() => setCancelling(null)}
+        />
+      )}
     </Screen>
   );
 };

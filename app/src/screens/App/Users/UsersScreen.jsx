@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import Flag from '../../../components/atoms/Flag';
 import ListRow from '../../../components/molecules/ListRow';
-import DirectoryScreen, {
-  activeViews,
-  noneDeactivated,
-} from '../../../components/organisms/DirectoryScreen';
+import DirectoryScreen from '../../../components/organisms/DirectoryScreen';
 import { ROLE_ICONS } from '../../../data/icons';
 import { ROUTES } from '../../../data/routes';
+import { activeViews, noneDeactivated } from '../../../helpers/directoryViews';
 import { useUsers } from '../../../hooks/useUsers';
 
 const UserRow = ({ person, onPress }) => {

@@ -5,14 +5,12 @@ import { toQuantity } from '../../../../../domain/decimal.js';
 import { newMovementSchema } from '../../../../../domain/schemas/catalog.js';
 import { lineQuantity, required } from '../../../../../domain/schemas/fields.js';
 import ChoiceChips from '../../../components/molecules/ChoiceChips';
-import Dialog from '../../../components/molecules/Dialog';
-import DialogActions from '../../../components/molecules/DialogActions';
-import Form from '../../../components/molecules/form/Form';
-import FormSubmit from '../../../components/molecules/form/FormSubmit';
 import FormText from '../../../components/molecules/form/FormText';
 import ValueRow from '../../../components/molecules/ValueRow';
+import FormDialog from '../../../components/organisms/FormDialog';
 import { useFormat } from '../../../context/formatContext';
 import { readFormValues } from '../../../helpers/formValues';
+import { withUnit } from '../../../helpers/lineText';
 import { blameField } from '../../../helpers/refusedField';
 import { showToast } from '../../../helpers/toasts';
 import { useNewMovement } from '../../../hooks/useWarehouse';
@@ -28,7 +26,7 @@ const MovementDialog = ({ item, reason, onClose }) => {
   const [start] = useState({ reason, delta: '', note: '' });
   const [sign, setSign] = useState(reason === 'receipt' ? 1 : -1);
   const signed = (delta) => toQuantity(Big(delta).times(sign));
-  const inUnits = (quantity) => `${format.number(quantity)} ${item.unit}`;
+  const inUnits = (quantity) => withUnit(quantity, item.unit, format);
 
   const submit = async (movement) => {
     await book({ ...movement, delta: signed(movement.delta) }).catch(
@@ -44,41 +42,39 @@ const MovementDialog = ({ item, reason, onClose }) => {
   };
 
   return (
-    <Dialog
+    <FormDialog
       title={t(`warehouse.movement.${reason}.title`, { name: item.name })}
-      dismissable={false}
+      schema={schema}
+      initialValues={start}
+      submitLabel={t('warehouse.movement.book')}
+      onSubmit={submit}
       onClose={onClose}
     >
-      <Form schema={schema} initialValues={start} onSubmit={submit} guard={false}>
-        {({ values }) => (
-          <>
-            {reason === 'adjustment' && (
-              <ChoiceChips
-                hideLabel
-                label={t('warehouse.movement.direction')}
-                value={sign}
-                onChange={setSign}
-                options={[
-                  { value: -1, icon: 'minus', label: t('warehouse.movement.less') },
-                  { value: 1, icon: 'plus', label: t('warehouse.movement.more') },
-                ]}
-              />
-            )}
-            <FormText name="delta" label={t('warehouse.quantity')} suffix={item.unit} autoFocus />
-            <FormText
-              name="note"
-              label={t(`warehouse.movement.${reason}.note`)}
-              hint={t(`warehouse.movement.${reason}.noteHint`)}
+      {({ values }) => (
+        <>
+          {reason === 'adjustment' && (
+            <ChoiceChips
+              hideLabel
+              label={t('warehouse.movement.direction')}
+              value={sign}
+              onChange={setSign}
+              options={[
+                { value: -1, icon: 'minus', label: t('warehouse.movement.less') },
+                { value: 1, icon: 'plus', label: t('warehouse.movement.more') },
+              ]}
             />
-            <ValueRow label={t('warehouse.movement.before')} value={inUnits(item.qty)} />
-            <ValueRow bold label={t('warehouse.movement.after')} value={quantityAfter(values)} />
-            <DialogActions onCancel={onClose}>
-              <FormSubmit quiet label={t('warehouse.movement.book')} />
-            </DialogActions>
-          </>
-        )}
-      </Form>
-    </Dialog>
+          )}
+          <FormText name="delta" label={t('warehouse.quantity')} suffix={item.unit} autoFocus />
+          <FormText
+            name="note"
+            label={t(`warehouse.movement.${reason}.note`)}
+            hint={t(`warehouse.movement.${reason}.noteHint`)}
+          />
+          <ValueRow label={t('warehouse.movement.before')} value={inUnits(item.qty)} />
+          <ValueRow bold label={t('warehouse.movement.after')} value={quantityAfter(values)} />
+        </>
+      )}
+    </FormDialog>
   );
 };
 

@@ -6,8 +6,10 @@ import FormText from '../../../components/molecules/form/FormText';
 import Section from '../../../components/molecules/Section';
 import ValueRow from '../../../components/molecules/ValueRow';
 import ActivationButton from '../../../components/organisms/ActivationButton';
+import PriceField from '../../../components/organisms/PriceField';
 import RecordEditor from '../../../components/organisms/RecordEditor';
 import { useFormat } from '../../../context/formatContext';
+import { withUnit } from '../../../helpers/lineText';
 import { blameField } from '../../../helpers/refusedField';
 import { useStockItemRecord } from '../../../hooks/useWarehouse';
 import MovementButtons from './MovementButtons';
@@ -17,11 +19,7 @@ const Stock = ({ item }) => {
   const format = useFormat();
   return (
     <>
-      <ValueRow
-        bold
-        label={t('warehouse.inStock')}
-        value={`${format.number(item.qty)} ${item.unit}`}
-      />
+      <ValueRow bold label={t('warehouse.inStock')} value={withUnit(item.qty, item.unit, format)} />
       <Text variant="small" color="muted">
         {t('warehouse.changesByMovement')}
       </Text>
@@ -32,7 +30,6 @@ const Stock = ({ item }) => {
 
 const StockItemEditorScreen = ({ route }) => {
   const { t } = useTranslation();
-  const { currency } = useFormat();
   const record = useStockItemRecord(route.params?.id);
   const item = record.data;
   const blank = {
@@ -68,12 +65,7 @@ const StockItemEditorScreen = ({ route }) => {
             autoCorrect={false}
           />
         </FieldRow>
-        <FormText
-          name="price"
-          label={t('warehouse.price')}
-          hint={t('settings.priceList.priceHint')}
-          suffix={currency}
-        />
+        <PriceField />
       </Section>
       <Section icon="warehouse" title={t('warehouse.stock')}>
         <FormText name="min_qty" label={t('warehouse.minimum')} hint={t('warehouse.lowRule')} />

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { isManager } from '../../../../../domain/roles.js';
 import { availableStock } from '../../../../../domain/stock.js';
 import Text from '../../../components/atoms/Text';
+import ListHeader from '../../../components/molecules/ListHeader';
 import ListRow from '../../../components/molecules/ListRow';
 import Loaded from '../../../components/molecules/Loaded';
 import Notice from '../../../components/molecules/Notice';
@@ -12,10 +13,10 @@ import ValueRow from '../../../components/molecules/ValueRow';
 import PagedList from '../../../components/organisms/PagedList';
 import { useFormat } from '../../../context/formatContext';
 import { ROUTES } from '../../../data/routes';
+import { withUnit } from '../../../helpers/lineText';
 import useSession from '../../../hooks/useSession';
 import { useStockItem } from '../../../hooks/useWarehouse';
 import layoutStyles from '../../../styles/layoutStyles';
-import theme from '../../../themes/theme';
 import LowBadge from './LowBadge';
 import MovementButtons from './MovementButtons';
 
@@ -28,9 +29,9 @@ const REASON_ICONS = {
 const Levels = ({ item }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const inUnits = (quantity) => `${format.number(quantity)} ${item.unit}`;
+  const inUnits = (quantity) => withUnit(quantity, item.unit, format);
   return (
-    <View style={styles.header}>
+    <ListHeader title={t('warehouse.movements')}>
       {!item.active && <Notice kind="warning" text={t('warehouse.isInactive')} />}
       <Section icon="package-variant-closed" title={item.name}>
         <ValueRow bold label={t('warehouse.inStock')}>
@@ -45,10 +46,7 @@ const Levels = ({ item }) => {
         <ValueRow label={t('warehouse.sku')} value={item.sku} />
         <ValueRow label={t('warehouse.price')} value={format.money(item.price)} />
       </Section>
-      <Text role="heading" aria-level={2} variant="heading">
-        {t('warehouse.movements')}
-      </Text>
-    </View>
+    </ListHeader>
   );
 };
 
@@ -94,6 +92,7 @@ const StockItemScreen = ({ navigation: { navigate }, route: { params } }) => {
       <Loaded query={item}>
         {(data) => (
           <PagedList
+            asCard
             tabIndex={0}
             list={movements}
             header={<Levels item={data} />}
@@ -110,11 +109,5 @@ const StockItemScreen = ({ navigation: { navigate }, route: { params } }) => {
     </Screen>
   );
 };
-
-const { space } = theme;
-
-const styles = StyleSheet.create({
-  header: { gap: space.lg, padding: space.lg, paddingBottom: space.sm },
-});
 
 export default StockItemScreen;

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { isManager } from '../../../../../domain/roles.js';
 import Text from '../../../components/atoms/Text';
 import ListRow from '../../../components/molecules/ListRow';
-import DirectoryScreen, { noneDeactivated } from '../../../components/organisms/DirectoryScreen';
+import DirectoryScreen from '../../../components/organisms/DirectoryScreen';
 import { useFormat } from '../../../context/formatContext';
 import { ROUTES } from '../../../data/routes';
+import { noneDeactivated } from '../../../helpers/directoryViews';
+import { withUnit } from '../../../helpers/lineText';
 import useSession from '../../../hooks/useSession';
 import { useWarehouse } from '../../../hooks/useWarehouse';
 import theme from '../../../themes/theme';
@@ -21,7 +23,9 @@ const ItemRow = ({ item, onPress }) => {
       subtitle={`${item.sku} · ${format.money(item.price)}`}
       right={
         <View style={styles.quantity}>
-          <Text bold style={styles.figure}>{`${format.number(item.qty)} ${item.unit}`}</Text>
+          <Text bold style={styles.figure}>
+            {withUnit(item.qty, item.unit, format)}
+          </Text>
           <LowBadge item={item} />
         </View>
       }

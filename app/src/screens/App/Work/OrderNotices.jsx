@@ -5,6 +5,8 @@ import Notice from '../../../components/molecules/Notice';
 import TitledNotice from '../../../components/molecules/TitledNotice';
 import { ROUTES } from '../../../data/routes';
 import { problemText } from '../../../helpers/problemText';
+import { isInStock } from '../../../helpers/shortage';
+import useStock from '../../../hooks/useStock';
 import OrderChangesNotice from '../Sync/OrderChangesNotice';
 import { useOrderContext } from './orderContext';
 import useTimeOffer from './useTimeOffer';
@@ -18,7 +20,10 @@ const FinishNotice = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { order, manager } = useOrderContext();
-  const { state, signerName, error } = order.finish;
+  const { byId: stock } = useStock();
+  const isRestocked =
+    order.finish.error?.code === 'not_enough_stock' && isInStock(order.parts, stock);
+  const { state, error } = isRestocked ? { state: 'ready' } : order.finish;
   const shortLine = order.parts.find((line) => line.name === error?.params?.item);
   const openItem = () => navigation.navigate(ROUTES.StockItem, { id: shortLine.item_id });
   const advice = error && state === 'refused' ? refusalAdvice(error, Boolean(manager)) : state;
@@ -31,7 +36,7 @@ const FinishNotice = () => {
       kind={state === 'ready' ? 'success' : 'warning'}
       icon={state === 'waiting' ? 'cloud-upload' : undefined}
       title={headlines[state]?.() ?? t(`work.finish.${state}`)}
-      text={t(`work.finish.advice.${advice}`, { name: signerName })}
+      text={t(`work.finish.advice.${advice}`, { name: order.finish.signerName })}
       action={manager && shortLine && { label: t('work.finish.openItem'), onPress: openItem }}
     />
   );
@@ -70,7 +75,7 @@ const OrderNotices = () => {
       {isOpen(order) && Boolean(order.hold_reason) && (
         <Notice
           icon="pause-circle"
-          text={t('work.hold.notice', { reason: order.hold_reason })}
+          text={t('common.onHoldFor', { reason: order.hold_reason })}
           action={{ label: t('work.actions.resume'), onPress: () => resume() }}
         />
       )}

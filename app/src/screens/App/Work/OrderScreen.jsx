@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isOpen } from '../../../../../domain/orderStatus.js';
 import { isManager } from '../../../../../domain/roles.js';
-import LoadState from '../../../components/molecules/LoadState';
 import Screen from '../../../components/molecules/Screen';
 import ScrollBody from '../../../components/molecules/ScrollBody';
 import { ROUTES } from '../../../data/routes';
@@ -15,6 +14,7 @@ import useSession from '../../../hooks/useSession';
 import layoutStyles from '../../../styles/layoutStyles';
 import theme from '../../../themes/theme';
 import JobDetails from './details/JobDetails';
+import MissingOrder from './MissingOrder';
 import { OrderContext } from './orderContext';
 import OrderDialogs from './OrderDialogs';
 
@@ -34,7 +34,7 @@ const OrderScreen = ({ id, children }) => {
   if (!order || !user) {
     return (
       <Screen title={t('work.order')}>
-        <LoadState error={work.error} onRetry={work.refresh} />
+        <MissingOrder id={id} error={work.error} onRetry={work.refresh} />
       </Screen>
     );
   }

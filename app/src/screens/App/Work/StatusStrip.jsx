@@ -20,7 +20,7 @@ const StatusStrip = ({ order }) => {
     <View style={[layoutStyles.wrap, styles.strip, { backgroundColor: tint }]}>
       <StatusChip status={order.status} />
       <OrderFlags order={order} />
-      {isSigned && <Flag icon="draw" color="warning" label={t('work.finish.signedNotFinished')} />}
+      {isSigned && <Flag icon="draw" color="warning" label={t('sync.signed')} />}
       {!isSigned && (isOpen(order) || order.completed_at) && (
         <Text variant="small" color={ink} style={styles.date}>
           {isOpen(order)

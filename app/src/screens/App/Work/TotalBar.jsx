@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/atoms/Button';
+import TapShield from '../../../components/atoms/TapShield';
 import Text from '../../../components/atoms/Text';
 import { useFormat } from '../../../context/formatContext';
 import { ROUTES } from '../../../data/routes';
@@ -68,6 +69,7 @@ const TotalBar = () => {
         </View>
         {nextStep && <Button style={styles.step} {...nextStep} />}
       </View>
+      <TapShield key={order.status} />
     </View>
   );
 };

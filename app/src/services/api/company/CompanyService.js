@@ -1,5 +1,8 @@
-import { put } from '../requests';
+import { get, put } from '../requests';
 
-const CompanyService = { save: (body) => put('/company', body) };
+const CompanyService = {
+  save: (body) => put('/company', body),
+  timeZones: () => get('/time-zones'),
+};
 
 export default CompanyService;

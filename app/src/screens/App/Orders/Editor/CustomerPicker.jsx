@@ -25,7 +25,7 @@ const CustomerRow = ({ customer, query, onPress }) => {
         label={
           device
             ? [deviceName(device), device.serial].filter(Boolean).join(' · ')
-            : t('orders.editor.deviceCount', { count })
+            : t('customers.deviceCount', { count })
         }
       />
     </ListRow>
@@ -38,7 +38,7 @@ const CustomerPicker = ({ onPick, onNew, onClose }) => {
   return (
     <PickerSheet
       title={t('orders.editor.chooseCustomer')}
-      searchLabel={t('orders.editor.customerSearch')}
+      searchLabel={t('customers.search')}
       onSearch={setQuery}
       debounced
       autoFocus
@@ -48,14 +48,14 @@ const CustomerPicker = ({ onPick, onNew, onClose }) => {
       )}
       empty={{
         icon: 'account-search',
-        title: t(query ? 'orders.editor.noCustomerMatch' : 'orders.editor.noCustomers'),
+        title: t(query ? 'orders.editor.noCustomerMatch' : 'customers.empty.title'),
         text: t('orders.editor.addCustomerHere'),
       }}
       bottom={
         <Button
           kind="outlined"
           icon="account-plus"
-          label={t('orders.editor.newCustomer')}
+          label={t('customers.new')}
           onPress={() => onNew(query.trim())}
         />
       }

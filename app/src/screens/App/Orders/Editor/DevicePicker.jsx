@@ -33,7 +33,7 @@ const DevicePicker = ({ devices, currentId, onPick, onNew, onClose }) => {
       )}
       empty={{ icon: 'magnify', title: t('orders.editor.noDeviceMatch') }}
       bottom={
-        <Button kind="outlined" icon="plus" label={t('orders.editor.newDevice')} onPress={onNew} />
+        <Button kind="outlined" icon="plus" label={t('customers.device.new')} onPress={onNew} />
       }
       onClose={onClose}
     />

@@ -87,7 +87,7 @@ const SiteSection = ({ order, site: { customer, device }, onChange }) => {
       )}
       {sheet.name === 'newCustomer' && (
         <FormSheet
-          title={t('orders.editor.newCustomer')}
+          title={t('customers.new')}
           submitLabel={t('orders.editor.saveCustomer')}
           schema={newCustomerSchema}
           initialValues={sheet.start}
@@ -108,7 +108,7 @@ const SiteSection = ({ order, site: { customer, device }, onChange }) => {
       )}
       {sheet.name === 'newDevice' && (
         <FormSheet
-          title={t('orders.editor.newDevice')}
+          title={t('customers.device.new')}
           submitLabel={t('orders.editor.saveDevice')}
           schema={deviceFields}
           initialValues={BLANK_DEVICE}

@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { siteAddress } from '../../../../../../domain/devices.js';
-import Flag from '../../../../components/atoms/Flag';
 import Icon from '../../../../components/atoms/Icon';
 import Text from '../../../../components/atoms/Text';
 import Touchable from '../../../../components/atoms/Touchable';
+import DeviceTypeFlag from '../../../../components/molecules/DeviceTypeFlag';
 import OrderFlags from '../../../../components/molecules/OrderFlags';
 import OrderSnags from '../../../../components/molecules/OrderSnags';
 import StatusChip from '../../../../components/molecules/StatusChip';
 import { useFormat } from '../../../../context/formatContext';
-import { DEVICE_ICONS } from '../../../../data/icons';
 import orderColors from '../../../../styles/orderColors';
 import table from '../../../../styles/orderTableStyles';
 import theme from '../../../../themes/theme';
@@ -17,7 +15,6 @@ import AssigneeLine from '../AssigneeLine';
 
 /** An order card laid out for a desk. Given `selected`, the row is a checkbox. */
 const OrderTableRow = ({ order, selected, ...props }) => {
-  const { t } = useTranslation();
   const format = useFormat();
   const { color, tint, ink } = orderColors(order, format.today());
   const isCheckbox = selected !== undefined;
@@ -56,11 +53,7 @@ const OrderTableRow = ({ order, selected, ...props }) => {
         <Text variant="small" numberOfLines={1}>
           {order.description}
         </Text>
-        <Flag
-          bold={false}
-          icon={DEVICE_ICONS[order.device.type]}
-          label={t(`common.deviceType.${order.device.type}`)}
-        />
+        <DeviceTypeFlag device={order.device} />
         <OrderSnags order={order} />
       </View>
       <View style={table.assignee}>

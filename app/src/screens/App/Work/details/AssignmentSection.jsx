@@ -54,7 +54,7 @@ const AssignmentSection = () => {
       )}
       {isWithSomeone && isProvider(assignee) && (
         <SwitchRow
-          label={t('work.assignment.partsAllowed')}
+          label={t('orders.editor.partsAllowed')}
           value={order.parts_allowed}
           onChange={manager.allowParts.run}
         />

@@ -5,6 +5,7 @@ import Text from '../../../../components/atoms/Text';
 import LatestFew from '../../../../components/molecules/LatestFew';
 import ListRow from '../../../../components/molecules/ListRow';
 import Section from '../../../../components/molecules/Section';
+import SectionNote from '../../../../components/molecules/SectionNote';
 import { useFormat } from '../../../../context/formatContext';
 import { ROUTES } from '../../../../data/routes';
 import { recordParams } from '../recordParams';
@@ -15,8 +16,8 @@ const HistorySection = ({ visits }) => {
   const format = useFormat();
   const navigation = useNavigation();
   return (
-    <Section flush={visits.length > 0} icon="history" title={t('work.job.history')}>
-      {visits.length === 0 && <Text color="muted">{t('work.job.noHistory')}</Text>}
+    <Section flush icon="history" title={t('customers.history.title')}>
+      {visits.length === 0 && <SectionNote>{t('work.job.noHistory')}</SectionNote>}
       <LatestFew items={visits} count={3}>
         {(visit) => (
           <ListRow

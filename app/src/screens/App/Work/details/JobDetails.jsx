@@ -61,7 +61,7 @@ const JobDetails = () => {
         <Text selectable bold>
           {deviceName(device)}
         </Text>
-        <ValueRow label={t('work.job.serial')} value={device.serial} />
+        <ValueRow label={t('common.device.serial')} value={device.serial} />
         {device.install_date && (
           <ValueRow label={t('work.job.installed')} value={format.date(device.install_date)} />
         )}

@@ -1,26 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { LINE_FIELDS } from '../../../../../../domain/lines.js';
 import { isOpen } from '../../../../../../domain/orderStatus.js';
-import Text from '../../../../components/atoms/Text';
 import Section from '../../../../components/molecules/Section';
+import SectionNote from '../../../../components/molecules/SectionNote';
 import LineDialog from '../../../../components/organisms/LineDialog';
 import LineRow from '../../../../components/organisms/LineRow';
 import { ORDER_TABS } from '../../../../data/orderTabs';
 import { lineName } from '../../../../helpers/lineText';
 import { unwrap } from '../../../../helpers/unwrap';
-import theme from '../../../../themes/theme';
 import { useOrderContext } from '../orderContext';
 import { offerUndo } from './undoToast';
 
-const saveAtOnce = (_, save) => save();
-
-/**
- * An order's lines of one kind, with the means to correct them. `checkQuantity(quantity, save)` may
- * ask before a typed quantity is saved.
- */
-const OrderLines = ({ kind, readOnly, warningFor, checkQuantity = saveAtOnce }) => {
+/** An order's lines of one kind, with the means to correct them. `doubtAbout` is LineDialog's. */
+const OrderLines = ({ kind, readOnly, warningFor, doubtAbout }) => {
   const { t } = useTranslation();
   const { order, changeLine, stepLine, cancelLine } = useOrderContext();
   const [editedId, setEditedId] = useState(null);
@@ -34,9 +27,7 @@ const OrderLines = ({ kind, readOnly, warningFor, checkQuantity = saveAtOnce }) 
     Number(line[LINE_FIELDS[kind].quantity]) + by > 0 ? stepLine(kind, line.id, by) : cancel(line);
 
   const change = (line, quantity) =>
-    checkQuantity(quantity, () =>
-      unwrap(offerUndo(changeLine(kind, line.id, quantity), say('changed', line))),
-    );
+    unwrap(offerUndo(changeLine(kind, line.id, quantity), say('changed', line)));
 
   return (
     <Section flush icon={ORDER_TABS[kind].icon} title={t(`work.${kind}.onOrder`)}>
@@ -52,14 +43,13 @@ const OrderLines = ({ kind, readOnly, warningFor, checkQuantity = saveAtOnce }) 
         />
       ))}
       {lines.length === 0 && (
-        <Text color="muted" style={styles.empty}>
-          {t(`work.${kind}.${readOnly ? 'none' : 'noneYet'}`)}
-        </Text>
+        <SectionNote>{t(`work.${kind}.${readOnly ? 'none' : 'noneYet'}`)}</SectionNote>
       )}
       {edited && (
         <LineDialog
           kind={kind}
           line={edited}
+          doubtAbout={doubtAbout}
           onSave={(quantity) => change(edited, quantity)}
           onCancelLine={() => cancel(edited)}
           onClose={() => setEditedId(null)}
@@ -68,7 +58,5 @@ const OrderLines = ({ kind, readOnly, warningFor, checkQuantity = saveAtOnce }) 
     </Section>
   );
 };
-
-const styles = StyleSheet.create({ empty: { padding: theme.space.lg } });
 
 export default OrderLines;

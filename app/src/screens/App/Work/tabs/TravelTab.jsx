@@ -5,7 +5,6 @@ import { lineAmount } from '../../../../../../domain/totals.js';
 import { isUnusualDistance } from '../../../../../../domain/travel.js';
 import Button from '../../../../components/atoms/Button';
 import AddTile from '../../../../components/molecules/AddTile';
-import ConfirmDialog from '../../../../components/molecules/ConfirmDialog';
 import LineDialog from '../../../../components/organisms/LineDialog';
 import { useFormat } from '../../../../context/formatContext';
 import { withUnit } from '../../../../helpers/lineText';
@@ -22,15 +21,20 @@ const TravelTab = () => {
   const rate = useSession().company?.km_rate ?? '0';
   const { order, addLine } = useOrderContext();
   const [isTyping, setTyping] = useState(false);
-  const [queried, setQueried] = useState(null);
   const distance = (km) => withUnit(km, 'km', format);
   const lastKm = order.last_km;
 
   const addTrip = (km) =>
     offerUndo(addLine('travel', null, km), t('work.lines.added', { name: distance(km) }));
 
-  const checkDistance = (km, save) =>
-    isUnusualDistance(km, lastKm) ? setQueried({ km, save }) : save();
+  const doubtAbout = (km) =>
+    isUnusualDistance(km, lastKm) && {
+      title: t('work.travel.unusual', { distance: distance(km) }),
+      text: lastKm
+        ? t('work.travel.unusualSinceLast', { distance: distance(lastKm) })
+        : t('work.travel.unusualFirstVisit'),
+      confirmLabel: t('work.travel.keepUnusual', { distance: distance(km) }),
+    };
 
   return (
     <TabBody>
@@ -55,25 +59,12 @@ const TravelTab = () => {
           kind="travel"
           line={{ km: '', rate }}
           saveLabel={t('work.travel.add')}
-          onSave={(km) => checkDistance(km, () => unwrap(addTrip(km)))}
+          doubtAbout={doubtAbout}
+          onSave={(km) => unwrap(addTrip(km))}
           onClose={() => setTyping(false)}
         />
       )}
-      <OrderLines kind="travel" readOnly={!isOpen(order)} checkQuantity={checkDistance} />
-      {queried && (
-        <ConfirmDialog
-          title={t('work.travel.unusual', { distance: distance(queried.km) })}
-          text={
-            lastKm
-              ? t('work.travel.unusualSinceLast', { distance: distance(lastKm) })
-              : t('work.travel.unusualFirstVisit')
-          }
-          confirmLabel={t('work.travel.keepUnusual', { distance: distance(queried.km) })}
-          cancelLabel={t('common.back')}
-          onConfirm={queried.save}
-          onClose={() => setQueried(null)}
-        />
-      )}
+      <OrderLines kind="travel" readOnly={!isOpen(order)} doubtAbout={doubtAbout} />
     </TabBody>
   );
 };

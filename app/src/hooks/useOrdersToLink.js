@@ -1,16 +1,12 @@
 import { useState } from 'react';
 import OrderService from '../services/api/orders/OrderService';
-import TimeEntryService from '../services/api/timeEntries/TimeEntryService';
-import useAction from './useAction';
 import useMyOrders from './useMyOrders';
 import usePagedList from './usePagedList';
 import useSession from './useSession';
 import useSyncStatus from './useSyncStatus';
 
-export const useCancelEntry = () => useAction(TimeEntryService.cancel).submit;
-
 /** A person's orders, to link an entry to. Offline, one's own open orders are still at hand. */
-export const useOrdersToLink = (personId) => {
+const useOrdersToLink = (personId) => {
   const { user } = useSession();
   const isOnline = useSyncStatus((status) => status.isOnline);
   const [query, setQuery] = useState('');
@@ -19,3 +15,5 @@ export const useOrdersToLink = (personId) => {
   const list = isOnline || personId !== user.id ? fromServer : { ...onDevice, items: orders };
   return { list, setQuery };
 };
+
+export default useOrdersToLink;

@@ -1,6 +1,6 @@
 import CompanyService from '../services/api/company/CompanyService';
 import useAction from './useAction';
 
-const useCompanySetup = () => useAction(CompanyService.save).submit;
+const useSaveCompany = () => useAction(CompanyService.save).submit;
 
-export default useCompanySetup;
+export default useSaveCompany;

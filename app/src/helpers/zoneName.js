@@ -1,0 +1,1 @@
+export const zoneName = (zone) => zone.replaceAll('_', ' ');
