@@ -124,8 +124,9 @@ const { space, touch } = theme;
 const styles = StyleSheet.create({
   sheet: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   sideBySide: { flexDirection: 'row', gap: space.lg },
-  // Wider than its content, which leaves room for the card's shadow.
-  reading: { flex: 2, minHeight: touch * 2.5, margin: -space.md },
+  // Wider than its content, which leaves room for the card's shadow. On a phone a ScrollView's own
+  // `flexGrow` would win over a `flex`.
+  reading: { flexGrow: 2, flexBasis: 0, minHeight: touch * 2.5, margin: -space.md },
   readingContent: { flexGrow: 1, gap: space.md, padding: space.md },
   offer: { alignSelf: 'flex-start', marginLeft: -space.md, marginBottom: -space.md },
   signing: { flexShrink: 1, gap: space.md },
