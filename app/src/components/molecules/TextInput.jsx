@@ -22,6 +22,8 @@ const TextInput = ({ label, error, hint, suffix, secureTextEntry, multiline, sty
             aria-invalid={Boolean(error)}
             error={Boolean(error)}
             multiline={multiline}
+            // It grows with its text. If it could scroll, iOS would leave it behind the keyboard.
+            scrollEnabled={multiline ? false : undefined}
             secureTextEntry={secureTextEntry && !isRevealed}
             placeholderTextColor={theme.colors.muted}
             outlineStyle={props.editable === false && styles.fixed}
