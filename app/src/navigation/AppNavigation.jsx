@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { localeFor } from '../../i18n';
+import Underlay from '../components/atoms/Underlay';
 import { FormatContext } from '../context/formatContext';
 import { createFormat } from '../helpers/format';
 import useLanguage from '../hooks/useLanguage';
@@ -40,14 +41,16 @@ const AppNavigation = () => {
   return (
     <FormatContext value={format}>
       <PaperProvider theme={paperTheme}>
-        <NavigationContainer
-          theme={navigationTheme}
-          linking={linking}
-          documentTitle={{ formatter: pageTitle }}
-          onReady={hideSplash}
-        >
-          <SignInGate />
-        </NavigationContainer>
+        <Underlay>
+          <NavigationContainer
+            theme={navigationTheme}
+            linking={linking}
+            documentTitle={{ formatter: pageTitle }}
+            onReady={hideSplash}
+          >
+            <SignInGate />
+          </NavigationContainer>
+        </Underlay>
       </PaperProvider>
     </FormatContext>
   );

@@ -6,6 +6,7 @@ import { AccessibilityInfo, Keyboard, Platform, TextInput } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import App from '../../App';
 import Field from '../../src/components/atoms/Field';
+import Underlay from '../../src/components/atoms/Underlay';
 import Dialog from '../../src/components/molecules/Dialog';
 import TimeInput from '../../src/components/molecules/TimeInput';
 import LineDialog from '../../src/components/organisms/LineDialog';
@@ -23,12 +24,13 @@ jest.mock('../../src/navigation/AppNavigation', () => () => {
 
 const format = createFormat({ locale: 'en-US', currency: 'USD', timeZone: 'UTC' });
 
-const show = (element) =>
-  render(
-    <FormatContext value={format}>
-      <PaperProvider>{element}</PaperProvider>
-    </FormatContext>,
-  );
+const inApp = (element) => (
+  <FormatContext value={format}>
+    <PaperProvider>{element}</PaperProvider>
+  </FormatContext>
+);
+
+const show = (element) => render(inApp(element));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -43,6 +45,26 @@ test('a dialog closes the keyboard that would cover it', () => {
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
   show(<Dialog title="Discard?" />);
   expect(dismiss).toHaveBeenCalled();
+});
+
+test('a screen reader finds the dialog, and not the screen beneath it', async () => {
+  show(
+    <Underlay>
+      <Field label="Beneath" />
+      <Dialog title="Discard?" />
+    </Underlay>,
+  );
+  await screen.findByText('Discard?');
+  expect(screen.queryByText('Beneath')).toBeNull();
+
+  screen.rerender(
+    inApp(
+      <Underlay>
+        <Field label="Beneath" />
+      </Underlay>,
+    ),
+  );
+  expect(screen.getByText('Beneath')).toBeOnTheScreen();
 });
 
 test('an error is read out', () => {
