@@ -83,9 +83,8 @@ export const FIELD_PROBLEMS = {
   too_many_rows: 'A file holds at most {{max}} rows. Split it',
   line_too_long: 'A line of the file is longer than {{max}} characters',
   extra_cells: 'More cells than headings. A cell that holds the separator needs quotation marks',
-  wrong_encoding: 'Holds a letter that could not be read. Save the file as CSV UTF-8',
-  ambiguous_encoding:
-    'The file says either {{other}} ({{encoding}}) or {{western}} (windows-1252). Choose its encoding, or save it as CSV UTF-8',
+  wrong_encoding:
+    '{{text}} has a misread letter. Choose the file’s encoding, or save it as CSV UTF-8',
   formula_error: '{{text}} is a spreadsheet’s error, not a value',
   rounded_code:
     'The spreadsheet has rounded this to {{text}}. Format the column as text, and enter it again',

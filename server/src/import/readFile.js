@@ -23,7 +23,8 @@ const EMPTY = {
 const read = ({ kind, bytes, companyId, currency, settings }, onProgress) => {
   const { text, encoding } = decode(Buffer.from(bytes), settings.encoding);
   const { records, headingOf, ignored } = readTable(text, COLUMNS[kind]);
-  const readCells = cellReader(records, { ...settings, currency });
+  const isCodePageAssumed = !settings.encoding && !encoding.startsWith('utf');
+  const readCells = cellReader(records, { ...settings, currency, isCodePageAssumed });
   const { entries, add } = entryCollector(kind, companyId);
   const columns = Object.keys(headingOf);
   const sample = [];
