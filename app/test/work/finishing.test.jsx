@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { openOrder, startedOrder } from '../support/orderScreen';
 import { goOffline, goOnline, restartApp } from '../support/renderApp';
 import { completeWithSignature, drawOnPad } from '../support/signing';
 import { withStandIn } from '../support/standIn';
-import { openFromMenu, tap } from '../support/user';
+import { confirmWith, openFromMenu, tap } from '../support/user';
 
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
 
@@ -50,6 +50,20 @@ test('the viewer is given the service record, and Share hands on the same file',
   expect(uri).toMatch(new RegExp(`service-record-${order.number}\\.pdf$`));
   expect(options.mimeType).toBe('application/pdf');
   expect(await bytesAt(uri)).toEqual(pdf);
+});
+
+test('signing out takes a viewed record off the phone', async () => {
+  const { order } = await completedOnScreen();
+  const viewed = new File(Paths.cache, 'documents', `service-record-${order.number}.pdf`);
+  await waitFor(() => expect(viewed.exists).toBe(true));
+
+  await restartApp();
+  await openFromMenu('Settings');
+  await tap('Sign out');
+  await confirmWith('Sign out');
+
+  await screen.findByLabelText('Password');
+  expect(viewed.exists).toBe(false);
 });
 
 test('without a share sheet the record is saved in the app, and opens again with no signal', async () => {

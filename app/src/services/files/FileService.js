@@ -13,7 +13,14 @@ const writeInto = (folder, { name, content }) => {
 };
 
 // The system empties the cache when it needs the room.
-const writeToCache = (file) => writeInto(new Directory(Paths.cache, 'documents'), file);
+const cacheFolder = () => new Directory(Paths.cache, 'documents');
+
+const writeToCache = (file) => writeInto(cacheFolder(), file);
+
+export const clearViewedFiles = () => {
+  const folder = cacheFolder();
+  if (folder.exists) folder.delete();
+};
 
 /** The file with what the viewer needs to show it. */
 export const prepareForViewing = (file) => {

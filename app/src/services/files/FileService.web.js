@@ -1,6 +1,9 @@
 /** A browser shows the file from memory. */
 export const prepareForViewing = (file) => file;
 
+/** Nothing that was viewed is kept. */
+export const clearViewedFiles = () => {};
+
 const download = (file) => {
   const link = Object.assign(document.createElement('a'), {
     href: URL.createObjectURL(file),

@@ -1,4 +1,5 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { clearViewedFiles } from '../../services/files/FileService';
 import { loadEntries } from '../../services/offline/outboxStorage';
 import { attempt } from '../../utils/Problem';
 import { accountChanged, ownerOf, sessionClosed, sessionOpened } from './sessionSlice';
@@ -47,12 +48,17 @@ export const followStoredSession =
     if (!(await writeInTurn(isOwn))) await dispatch(restoreSession());
   };
 
+const clearCaches = async (cacheStorage, owner) => {
+  await cacheStorage.clear(owner);
+  clearViewedFiles();
+};
+
 export const beginSession =
   (session) =>
   (dispatch, getState, { storage, cacheStorage, writeInTurn }) =>
     writeInTurn(async () => {
       const previous = getState().session;
-      if (previous.token) await cacheStorage.clear(ownerOf(previous));
+      if (previous.token) await clearCaches(cacheStorage, ownerOf(previous));
       await storage.write([[SESSION_KEY, session]]);
       await dispatch(open(session));
     });
@@ -84,7 +90,7 @@ export const endSession =
     dispatch(
       asStorageWriter(async (owner) => {
         const { server, token } = getState().session;
-        await cacheStorage.clear(owner);
+        await clearCaches(cacheStorage, owner);
         await rewriteOwn(storage, token, { server });
         dispatch(sessionClosed({ server, reason }));
       }),
