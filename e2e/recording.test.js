@@ -131,3 +131,22 @@ browserTest('a double tap presses nothing that its first tap brought up', async 
   await tab(page, 'Summary').click();
   await runningTotal(page, '€0.00');
 });
+
+browserTest('the browser’s Back asks before it loses a work note', async (browser) => {
+  const { technician, order } = await firmWithOrder(browser.server);
+  const page = await browser.openPage('phone');
+  await signIn(page, technician);
+  await page.getByText(order.number).click();
+  await tab(page, 'Summary').click();
+  await button(page, 'Add a work note').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Bled the radiators');
+
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await page.getByText('Bled the radiators', { exact: true }).waitFor();
+  await button(page, 'Back').click();
+  await button(page, 'Open menu').waitFor();
+});

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Dialog from '../molecules/Dialog';
 import DialogActions from '../molecules/DialogActions';
 import Form from '../molecules/form/Form';
@@ -15,16 +16,17 @@ const FormDialog = ({
   children,
   ...formProps
 }) => {
-  const { formRef, close, question } = useDiscardQuestion(onClose);
-  const leave = guard ? close : onClose;
+  const { formRef, hasChanges, close, question } = useDiscardQuestion(onClose);
+  // A browser's Back would take the screen away from under the dialog.
+  usePreventRemove(hasChanges, close);
   return (
     <>
-      <Dialog title={title} dismissable={false} onClose={leave}>
-        <Form innerRef={formRef} guard={false} {...formProps}>
+      <Dialog title={title} dismissable={false} onClose={close}>
+        <Form innerRef={guard ? formRef : undefined} guard={false} {...formProps}>
           {(form) => (
             <>
               {typeof children === 'function' ? children(form) : children}
-              <DialogActions cancelLabel={cancelLabel} onCancel={leave}>
+              <DialogActions cancelLabel={cancelLabel} onCancel={close}>
                 <FormSubmit quiet kind={danger ? 'danger' : 'primary'} label={submitLabel} />
               </DialogActions>
             </>

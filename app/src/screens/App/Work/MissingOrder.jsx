@@ -10,7 +10,7 @@ const MissingOrder = ({ id, error, onRetry }) => {
   const navigation = useNavigation();
   const { notices, dismiss } = useOfficeChanges();
   const notice = notices[id];
-  if (!notice?.isGone) return <LoadState error={error} onRetry={onRetry} />;
+  if (!error || !notice?.isGone) return <LoadState error={error} onRetry={onRetry} />;
 
   const leave = () => {
     navigation.goBack();
