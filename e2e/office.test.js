@@ -49,13 +49,13 @@ browserTest('a report shows the period’s figures, orders and CSV', async ({ se
     VAT: '€44.00',
     'Warranty cost': '€110.00',
     'Travel cost': '€60.00',
-    Distance: '120 km',
+    Distance: '120\u00a0km',
   };
   for (const [label, value] of Object.entries(figures)) {
     assert.ok((await figure(page, label)).split('\n').includes(value), label);
   }
   await button(page, 'Sample Technician 2 7.5 €110.00 80').waitFor();
-  await page.getByText(/6 pcs€90.00/).waitFor();
+  await page.getByText(/6\spcs€90.00/).waitFor();
 
   const { from, to } = monthPeriod(monthOf(todayIn('UTC')));
   const csv = await downloadWith(page, 'Orders CSV');

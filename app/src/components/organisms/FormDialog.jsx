@@ -5,6 +5,12 @@ import Form from '../molecules/form/Form';
 import FormSubmit from '../molecules/form/FormSubmit';
 import useDiscardQuestion from '../molecules/form/useDiscardQuestion';
 
+// A browser's Back would take the screen away from under the dialog.
+const BackGuard = ({ isOn, onBack }) => {
+  usePreventRemove(isOn, onBack);
+  return null;
+};
+
 /** A Form in a dialog. Closing it asks about changes, unless `guard` is off. */
 const FormDialog = ({
   title,
@@ -17,8 +23,7 @@ const FormDialog = ({
   ...formProps
 }) => {
   const { formRef, hasChanges, close, question } = useDiscardQuestion(onClose);
-  // A browser's Back would take the screen away from under the dialog.
-  usePreventRemove(hasChanges, close);
+
   return (
     <>
       <Dialog title={title} dismissable={false} onClose={close}>
@@ -33,6 +38,7 @@ const FormDialog = ({
           )}
         </Form>
       </Dialog>
+      {guard && <BackGuard isOn={hasChanges} onBack={close} />}
       {question}
     </>
   );
