@@ -48,6 +48,17 @@ const longestRun = (marks) => {
   return longest;
 };
 
+const cropped = (grey, columns, rows) => {
+  const [left, top] = [columns.indexOf(1), rows.indexOf(1)];
+  const [width, height] = [columns.lastIndexOf(1) - left + 1, rows.lastIndexOf(1) - top + 1];
+  const data = new Uint8Array(width * height);
+  for (let row = 0; row < height; row += 1) {
+    const start = (top + row) * columns.length + left;
+    data.set(grey.subarray(start, start + width), row * width);
+  }
+  return { width, height, data };
+};
+
 // A dot of any size measures 2.5 thicknesses, and two whose rows meet twice that.
 const SHORTEST_STROKE_IN_THICKNESSES = 6;
 const WIDEST_TAP_SHARE = 1 / 4;
@@ -59,8 +70,8 @@ const isSignature = ({ columns, rows, thickness }, width) =>
     Math.min(thickness * SHORTEST_STROKE_IN_THICKNESSES, width * WIDEST_TAP_SHARE);
 
 /**
- * Separates a signature from its paper in RGBA pixels, whatever their colours. Gives the image as
- * `grey` on white with the ink's `bounds`, or null if it is blank or only taps. The pad and the server
+ * Separates a signature from its paper in RGBA pixels, whatever their colours. Gives the ink as
+ * a cropped image, grey on white, or null if it is blank or only taps. The pad and the server
  * both ask this, so a signature taken offline is never refused once the customer has gone.
  */
 export const findSignatureInk = (rgba, { width, height }) => {
@@ -90,15 +101,5 @@ export const findSignatureInk = (rgba, { width, height }) => {
   }
 
   if (!isSignature({ columns, rows, thickness: area / edges }, width)) return null;
-  const left = columns.indexOf(1);
-  const top = rows.indexOf(1);
-  return {
-    grey,
-    bounds: {
-      left,
-      top,
-      width: columns.lastIndexOf(1) - left + 1,
-      height: rows.lastIndexOf(1) - top + 1,
-    },
-  };
+  return cropped(grey, columns, rows);
 };

@@ -10,6 +10,8 @@ const DRIVER = parseInt(process.versions.node) < 22 ? 'better-sqlite3-node20' : 
 const CACHED_STATEMENTS = 500;
 // The system's file cache holds the rest.
 const PAGE_CACHE_KIB = 4096;
+// Most commits touch the same few pages, so rarer checkpoints copy fewer in all.
+const CHECKPOINT_PAGES = 4000;
 // Long enough for another process's ordinary write, and too short to be felt.
 const BLOCKING_WAIT_MS = 5;
 
@@ -86,6 +88,7 @@ const connect = (Database, file) => {
   database.pragma('journal_mode = WAL');
   // In WAL mode the default does not sync each commit.
   database.pragma('synchronous = FULL');
+  database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   database.pragma('foreign_keys = ON');
   database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   database.pragma(`busy_timeout = ${BLOCKING_WAIT_MS}`);

@@ -1,3 +1,4 @@
+import { PNG } from 'pngjs';
 import sharp from 'sharp';
 import { findSignatureInk } from '../../../domain/ink.js';
 import { LIMITS } from '../../../domain/limits.js';
@@ -21,15 +22,14 @@ const decode = async (bytes) => {
   }
 };
 
+// pngjs packs so small an image sooner than sharp's threads can be woken.
+const PLAIN_GREY = { colorType: 0, inputColorType: 0, inputHasAlpha: false, filterType: 0 };
+
 const extractInk = async (bytes) => {
   const { data, info } = await decode(bytes);
   const ink = findSignatureInk(data, info);
   if (!ink) throw new Problem('signature_blank');
-  return sharp(ink.grey, { raw: { width: info.width, height: info.height, channels: 1 } })
-    .extract(ink.bounds)
-    .toColourspace('b-w')
-    .png({ compressionLevel: 2 })
-    .toBuffer();
+  return PNG.sync.write(ink, PLAIN_GREY);
 };
 
 // Images take turns, since a decoded one is up to 16 MB and several at once are no quicker.
