@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../../domain/orderStatus.js';
 import TabBar from '../components/molecules/TabBar';
@@ -44,20 +45,27 @@ const OrderTabBar = ({ state, navigation }) => {
   );
 };
 
-/** Whoever has the work to do starts on Parts, and everyone else on Summary. */
-const TabNavigator = () => {
-  const { order, isMine } = useOrderContext();
+// Apart from the order, so that a tapped part does not render the whole navigator again.
+const Navigator = memo(function Navigator({ firstTab, title }) {
   return (
     <Tabs.Navigator
-      initialRouteName={isMine && isOpen(order) ? 'parts' : 'summary'}
+      initialRouteName={firstTab}
       backBehavior="none"
       tabBar={(props) => <OrderTabBar {...props} />}
-      screenOptions={{ headerShown: false, title: order.number }}
+      screenOptions={{ headerShown: false, title }}
     >
       {Object.entries(TAB_SCREENS).map(([name, component]) => (
         <Tabs.Screen key={name} name={name} component={component} />
       ))}
     </Tabs.Navigator>
+  );
+});
+
+/** Whoever has the work to do starts on Parts, and everyone else on Summary. */
+const TabNavigator = () => {
+  const { order, isMine } = useOrderContext();
+  return (
+    <Navigator firstTab={isMine && isOpen(order) ? 'parts' : 'summary'} title={order.number} />
   );
 };
 

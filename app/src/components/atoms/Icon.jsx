@@ -1,4 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { memo } from 'react';
 import theme from '../../themes/theme';
 
 /** Always decoration: the control or the text beside it carries the meaning. */
@@ -12,4 +13,4 @@ const Icon = ({ name, size = 24, color = 'primary', style }) => (
   />
 );
 
-export default Icon;
+export default memo(Icon);

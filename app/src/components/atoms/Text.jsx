@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, Text as NativeText } from 'react-native';
 import theme from '../../themes/theme';
 
@@ -47,4 +47,4 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
 });
 
-export default Text;
+export default memo(Text);
