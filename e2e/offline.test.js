@@ -5,6 +5,7 @@ import {
   button,
   firmWithOrder,
   openOrderAs,
+  recordUsualJob,
   runningTotal,
   tab,
 } from './support/orderScreen.js';
@@ -62,16 +63,7 @@ browserTest(
     await goOffline(page);
 
     await page.getByText(order.number).click();
-    await button(page, 'Start').click();
-    await addTile(page, 'Burner gasket').click();
-    await button(page, 'One more: Burner gasket').click();
-    await tab(page, 'Services').click();
-    await addTile(page, 'Annual service').click();
-    await tab(page, 'Travel').click();
-    await button(page, 'Enter km').click();
-    await page.getByLabel('Distance').fill('40');
-    await button(page, 'Add trip').click();
-    await runningTotal(page, '€132.00');
+    await recordUsualJob(page);
     await button(page, 'Complete').click();
     await drawSignature(page);
     await page.getByLabel('Name of the signer').fill('Łucja Čović');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { browserTest } from './support/browserTest.js';
-import { addTile, button, runningTotal, tab } from './support/orderScreen.js';
+import { button, recordUsualJob, tab } from './support/orderScreen.js';
 import { drawSignature, shownPdf } from './support/signing.js';
 
 const PASSWORD = 'sample-password';
@@ -84,16 +84,7 @@ const doTheWork = async (page, link) => {
   await fillIn(page, { Password: PASSWORD });
   await button(page, 'Accept invite').click();
   await page.getByText('No hot water').click();
-  await button(page, 'Start').click();
-  await addTile(page, 'Burner gasket').click();
-  await button(page, 'One more: Burner gasket').click();
-  await tab(page, 'Services').click();
-  await addTile(page, 'Annual service').click();
-  await tab(page, 'Travel').click();
-  await button(page, 'Enter km').click();
-  await fillIn(page, { Distance: '40' });
-  await button(page, 'Add trip').click();
-  await runningTotal(page, '€132.00');
+  await recordUsualJob(page);
   await tab(page, 'Summary').click();
   await button(page, 'Add a work note').click();
   await fillIn(page, { 'What was done': 'Replaced both gaskets' });

@@ -21,3 +21,17 @@ export const openOrderAs = async (page, person, order) => {
   await page.goto(`/app/order/${order.id}`);
   await page.getByTestId('running-total').waitFor();
 };
+
+/** Starts the open order, and records two gaskets, an annual service and 40 km. */
+export const recordUsualJob = async (page) => {
+  await button(page, 'Start').click();
+  await addTile(page, 'Burner gasket').click();
+  await button(page, 'One more: Burner gasket').click();
+  await tab(page, 'Services').click();
+  await addTile(page, 'Annual service').click();
+  await tab(page, 'Travel').click();
+  await button(page, 'Enter km').click();
+  await page.getByLabel('Distance').fill('40');
+  await button(page, 'Add trip').click();
+  await runningTotal(page, '€132.00');
+};
