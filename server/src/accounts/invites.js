@@ -64,6 +64,6 @@ export const inviteByEmail = async (db, { email, companyId }) => {
   if (known) return reissueInvite(db, known);
   const id = companyId
     ? await writeForCompany(db, companyId, (tx) => insertUser(tx, { email, role: 'manager' }))
-    : await db.transaction().execute((trx) => foundCompany(trx, email));
+    : await db.inTransaction((trx) => foundCompany(trx, email));
   return issueInvite(db, { id, email });
 };

@@ -54,7 +54,7 @@ export const acceptInvite = async (db, input) => {
   };
   return invite.company_id
     ? writeForCompany(db, invite.company_id, (tx) => accept(tx.db))
-    : db.transaction().execute(accept);
+    : db.inTransaction(accept);
 };
 
 export const changePassword = async (context, input, token) => {

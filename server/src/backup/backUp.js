@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { open, rename } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { COUNT } from '../database/aggregates.js';
-import { appliedMigration, inSnapshot, LATEST_MIGRATION, TABLES } from '../database/index.js';
+import { appliedMigration, LATEST_MIGRATION, TABLES } from '../database/index.js';
 import { OperatorError } from '../operatorError.js';
 import { RELEASE } from '../release.js';
 import { encodeRow, writeArchive } from './archive.js';
@@ -53,7 +53,8 @@ export const backUp = async (db, file, onProgress) => {
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose another name`);
   if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}`);
   await assertWorthKeeping(db);
-  const rows = await inSnapshot(db.withoutPlugins(), async (trx) => {
+  const rows = await db.inSnapshot(async (snapshot) => {
+    const trx = snapshot.withoutPlugins();
     const header = {
       release: RELEASE.version,
       migration: LATEST_MIGRATION,

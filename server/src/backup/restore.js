@@ -51,7 +51,7 @@ export const restoreBackup = async (db, file, header, onProgress) => {
   }
   // Rows go into the tables that they came from, and are then migrated like any others.
   await migrate(db, header.migration);
-  await db.transaction().execute(async (trx) => {
+  await db.inTransaction(async (trx) => {
     await assertEmpty(trx);
     // All that a server without a company can have written.
     for (const table of ['invites', 'sign_in_failures']) await trx.deleteFrom(table).execute();

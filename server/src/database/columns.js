@@ -39,15 +39,17 @@ export const toRow = (values) => {
   return row;
 };
 
+export const loadColumns = (rows) => {
+  for (const name in rows[0]) {
+    const type = COLUMN_TYPES.get(name);
+    if (!type) continue;
+    for (const row of rows) if (row[name] !== null) row[name] = type.load(row[name]);
+  }
+  return rows;
+};
+
 /** The Kysely plugin that turns every result back. `withoutPlugins()` reads rows as stored. */
 export const columnLoader = {
   transformQuery: ({ node }) => node,
-  transformResult: async ({ result }) => {
-    for (const name in result.rows[0]) {
-      const type = COLUMN_TYPES.get(name);
-      if (!type) continue;
-      for (const row of result.rows) if (row[name] !== null) row[name] = type.load(row[name]);
-    }
-    return result;
-  },
+  transformResult: async ({ result }) => ({ ...result, rows: loadColumns(result.rows) }),
 };

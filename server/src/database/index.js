@@ -1,6 +1,6 @@
-import { DEFAULT_MIGRATION_TABLE, Kysely, Migrator } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, Migrator } from 'kysely';
 import { OperatorError } from '../operatorError.js';
-import { columnLoader } from './columns.js';
+import { Database } from './Database.js';
 import * as firstRelease from './migrations/0001-first-release.js';
 import { sqliteDialect } from './sqlite.js';
 
@@ -37,7 +37,9 @@ export const openDatabase = async ({ dataDir, databaseUrl }) => {
   const dialect = databaseUrl
     ? (await import('./postgres.js')).postgresDialect(databaseUrl)
     : sqliteDialect(dataDir);
-  return new Kysely({ dialect, plugins: [columnLoader] });
+  const driver = dialect.createDriver();
+  await driver.init();
+  return new Database(dialect, driver);
 };
 
 /** The last migration that has run, if any. Data that this release could harm goes no further. */
@@ -52,11 +54,9 @@ export const appliedMigration = async (db) => {
 
 export const migrate = async (db, upTo = LATEST_MIGRATION) => {
   if ((await appliedMigration(db)) === upTo) return;
-  const provider = { getMigrations: async () => MIGRATIONS };
+  const forDialect = ([name, { up }]) => [name, { up: (trx) => up(trx, db.dialect) }];
+  const migrations = Object.fromEntries(Object.entries(MIGRATIONS).map(forDialect));
+  const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db, provider }).migrateTo(upTo);
   if (error) throw error;
 };
-
-/** Runs reads that all see the same moment. */
-export const inSnapshot = (db, read) =>
-  db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(read);

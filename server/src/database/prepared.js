@@ -8,17 +8,27 @@ class Slot {
 const COMPANY_ID = new Slot((context) => context.company.id);
 const USER_ID = new Slot((context) => context.user.id);
 
-const compile = (build, { db, user }, names) => {
+/** A name for the SQL of each prepared query, under which a database server can keep its plan. */
+export const statementNames = new Map();
+
+const compile = (build, { db, user }, values) => {
   const context = {
     db,
     company: { id: COMPANY_ID },
     user: user && { id: USER_ID, role: user.role },
   };
-  const slots = names.map((name) => [name, new Slot((_, values) => values[name])]);
-  return build(context, Object.fromEntries(slots)).compile();
+  const slots = Object.keys(values)
+    .filter((name) => values[name] !== undefined)
+    .map((name) => [name, new Slot((_, given) => given[name])]);
+  const compiled = build(context, Object.fromEntries(slots)).compile();
+  if (!statementNames.has(compiled.sql))
+    statementNames.set(compiled.sql, `q${statementNames.size}`);
+  return compiled;
 };
 
-const entryOf = (map, key, make) => map.get(key) ?? map.set(key, make()).get(key);
+const branchOf = (tree, key) => tree.get(key) ?? tree.set(key, new Map()).get(key);
+
+const COMPILED = Symbol('compiled');
 
 /**
  * A busy query, built once instead of at every call, since building costs more than running it.
@@ -28,24 +38,23 @@ const entryOf = (map, key, make) => map.get(key) ?? map.set(key, make()).get(key
  * for the values and for the company's and the user's ids, which it can only hand on to Kysely.
  */
 export const prepared = (build) => {
-  const byDatabase = new WeakMap();
-  return async (context, values = {}) => {
+  const variants = new Map();
+  return (context, values = {}) => {
     const { db, user } = context;
-    const names = Object.keys(values).filter((name) => values[name] !== undefined);
-    const queries = entryOf(byDatabase, db.getExecutor().adapter, () => new Map());
-    const compiled = entryOf(queries, `${user?.role} ${names}`, () =>
-      compile(build, context, names),
+    let variant = branchOf(branchOf(variants, db.dialect.isSqlite), user?.role);
+    for (const name in values) if (values[name] !== undefined) variant = branchOf(variant, name);
+    if (!variant.has(COMPILED)) variant.set(COMPILED, compile(build, context, values));
+    const { query, queryId, sql, parameters: slots } = variant.get(COMPILED);
+    const parameters = slots.map((slot) =>
+      slot instanceof Slot ? slot.read(context, values) : slot,
     );
-    const parameters = compiled.parameters.map((parameter) =>
-      parameter instanceof Slot ? parameter.read(context, values) : parameter,
-    );
-    return (await db.executeQuery({ ...compiled, parameters })).rows;
+    return db.run({ query, queryId, sql, parameters });
   };
 };
 
 /** The same for a query that suits any table: `build` and `run` take the table second. */
 export const preparedByTable = (build) => {
-  const byTable = new Map();
+  const byTable = {};
   const prepare = (table) => prepared((context, values) => build(context, table, values));
-  return (context, table, values) => entryOf(byTable, table, () => prepare(table))(context, values);
+  return (context, table, values) => (byTable[table] ??= prepare(table))(context, values);
 };

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { searchWords } from '../../../domain/search.js';
-import { isSqlite } from './sqlite.js';
 
 // Orders and customers grow without bound, so their `search_text` has a trigram index, which the
 // database keeps up to date. PostgreSQL's planner uses its own by itself. SQLite's is a table that has
@@ -24,7 +23,7 @@ const trigramsOf = (word) => {
  */
 export const searchCandidates = async ({ db, company }, table, text = '', before = KEY_BOUND) => {
   const trigrams = new Set(searchWords(text).flatMap(trigramsOf));
-  if (trigrams.size === 0 || !isSqlite(db)) return null;
+  if (trigrams.size === 0 || !db.dialect.isSqlite) return null;
   const index = sql.table(`${table}_search`);
   const firstKey = sql`(select rowid << 40 from companies where id = ${company.id})`;
   const { rows } = await sql`

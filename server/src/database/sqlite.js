@@ -68,8 +68,6 @@ const createPrivateFile = (dataDir) => {
   return file;
 };
 
-export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
-
 /** npm says nothing when an optional package fails to build, so the advice is given here. */
 const loadDriver = () => {
   try {
@@ -90,6 +88,8 @@ const connect = (Database, file) => {
   database.pragma('synchronous = FULL');
   database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   database.pragma('foreign_keys = ON');
+  // What a savepoint needs to undo would otherwise go to a file.
+  database.pragma('temp_store = MEMORY');
   database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   database.pragma(`busy_timeout = ${BLOCKING_WAIT_MS}`);
   return withStatementCache(database);
@@ -101,6 +101,7 @@ export const sqliteDialect = (dataDir) => {
   const files = dataDir ? Array(2).fill(createPrivateFile(dataDir)) : [':memory:'];
   const connections = files.map((file) => connect(Database, file));
   return Object.assign(new SqliteDialect({}), {
+    isSqlite: true,
     createDriver: () => new TwoLaneDriver(...connections),
     createAdapter: () => new Adapter(),
   });

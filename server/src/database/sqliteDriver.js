@@ -5,18 +5,14 @@ export const LOCK_WAIT_MS = 30_000;
 const LOCK_RETRY_MS = 10;
 
 /** Waits for another process's write between tries, where SQLite's own wait would stop the server. */
-const whenUnlocked = async (run) => {
-  const start = performance.now();
-  for (;;) {
-    try {
-      return await run();
-    } catch (error) {
-      const isLocked = error.code?.startsWith('SQLITE_BUSY');
-      if (!isLocked || performance.now() - start > LOCK_WAIT_MS) throw error;
-      await setTimeout(LOCK_RETRY_MS);
-    }
-  }
-};
+const whenUnlocked = (connection, compiled, start) =>
+  connection.executeQuery(compiled).catch(async (error) => {
+    start ??= performance.now();
+    const isLocked = error.code?.startsWith('SQLITE_BUSY');
+    if (!isLocked || performance.now() - start > LOCK_WAIT_MS) throw error;
+    await setTimeout(LOCK_RETRY_MS);
+    return whenUnlocked(connection, compiled, start);
+  });
 
 /** What Kysely takes for a connection. It gets a real one once it is known whether it only reads. */
 class Lease {
@@ -35,9 +31,10 @@ class Lease {
     this.#connection = await this.#lane.driver.acquireConnection();
   }
 
-  async executeQuery(compiled) {
-    await this.open({ onlyReads: SelectQueryNode.is(compiled.query) });
-    return whenUnlocked(() => this.#connection.executeQuery(compiled));
+  executeQuery(compiled) {
+    if (this.#connection) return whenUnlocked(this.#connection, compiled);
+    const onlyReads = SelectQueryNode.is(compiled.query);
+    return this.open({ onlyReads }).then(() => this.executeQuery(compiled));
   }
 
   async *streamQuery(compiled) {

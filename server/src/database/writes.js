@@ -3,6 +3,7 @@ import { wallClock } from '../../../domain/calendar.js';
 import { Problem } from '../problem.js';
 import { toRow } from './columns.js';
 import { prepared, preparedByTable } from './prepared.js';
+import { inTurn } from './sharedCommits.js';
 
 // Phones ask for the rows of these tables that are newer than the revision they hold.
 const SYNCED_TABLES = new Set(['customers', 'services', 'stock_items', 'orders']);
@@ -24,14 +25,14 @@ const takeNextRevision = prepared(({ db }, { companyId }) =>
 );
 
 /**
- * Runs a write as one transaction. Its first statement locks the company's row and takes the next
+ * Runs a write all or nothing. Its first statement locks the company's row and takes the next
  * revision, so a company's writes run one at a time on any number of servers, and commit in the
  * order of their revisions. Order numbers, stock, overlaps and sync all rely on that.
  *
  * A write that returns a Problem, rather than throwing it, commits before it is refused.
  */
 export const writeForCompany = async (db, companyId, write, user = null) => {
-  const result = await db.transaction().execute(async (trx) => {
+  const result = await inTurn(db, companyId, async (trx) => {
     const [company] = await takeNextRevision({ db: trx }, { companyId });
     if (!company) throw new Problem('not_found');
     return write(contextOf(trx, company, user));

@@ -1,4 +1,3 @@
-import { inSnapshot } from '../database/index.js';
 import { writeForCompany } from '../database/writes.js';
 import { checkSentBack, readInput } from './input.js';
 
@@ -14,7 +13,7 @@ const run = (route, request, reply) => {
     return writeForCompany(db, caller.company.id, write, caller.user);
   }
   if (route.read)
-    return inSnapshot(db, (trx) => route.read({ ...caller, db: trx }, input, { reply }));
+    return db.inSnapshot((trx) => route.read({ ...caller, db: trx }, input, { reply }));
   return route.handle(caller ?? { db }, input, { request, reply });
 };
 

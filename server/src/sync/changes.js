@@ -4,7 +4,6 @@ import { visible } from '../access/visibility.js';
 import { presentService } from '../catalog/services.js';
 import { presentStockItem } from '../catalog/stockItems.js';
 import { presentCompany } from '../company/company.js';
-import { inSnapshot } from '../database/index.js';
 import { getOrder } from '../orders/orderDetail.js';
 import { OPEN } from '../orders/orderList.js';
 import { getUser } from '../users/users.js';
@@ -45,7 +44,7 @@ export const changesSince = async (caller, { cursor: given = '', watch = [] }) =
   const since = full ? -1 : Number(givenRevision);
   const resent = new Set(givenWatchTag === watchTag ? [] : watch);
 
-  return inSnapshot(caller.db, async (db) => {
+  return caller.db.inSnapshot(async (db) => {
     const context = { ...caller, db };
     const held = await ordersToHold(context, watch);
     const orders = [];

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { inSnapshot, migrate, openDatabase } from '../../src/database/index.js';
+import { migrate, openDatabase } from '../../src/database/index.js';
 import { temporaryFolder } from '../support/command.js';
 
 const failure = (email) => ({ email, failures: 1, last_failed_at: '2027-01-01' });
@@ -23,11 +23,11 @@ for (const [name, writerOf] of Object.entries(WRITERS)) {
     await note(longWrite, 'first@example.com');
 
     const queued = [
-      db.transaction().execute((trx) => note(trx, 'second@example.com')),
+      db.inTransaction((trx) => note(trx, 'second@example.com')),
       note(db, 'third@example.com'),
     ];
     assert.deepEqual(await noted(db), []);
-    assert.deepEqual(await inSnapshot(db, noted), []);
+    assert.deepEqual(await db.inSnapshot(noted), []);
 
     await longWrite.commit().execute();
     await Promise.all(queued);

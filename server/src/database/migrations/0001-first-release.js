@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { isSqlite } from '../sqlite.js';
 import { describeTypicalData } from '../sqliteStatistics.js';
 
 // Dates and instants are ISO text. `bigint` holds scaled decimals and counters, `smallint` flags.
@@ -141,13 +140,13 @@ const POSTGRES = {
   ],
 };
 
-export const up = async (db) => {
-  const { bytes, search } = isSqlite(db) ? SQLITE : POSTGRES;
+export const up = async (db, { isSqlite }) => {
+  const { bytes, search } = isSqlite ? SQLITE : POSTGRES;
   const statements = [
     ...Object.entries(tables(bytes)).map(([name, columns]) => `create table ${name} (${columns})`),
     ...Object.entries(INDEXES).map(([name, columns]) => `create index ${name} on ${columns}`),
     ...search,
   ];
   for (const statement of statements) await sql.raw(statement).execute(db);
-  if (isSqlite(db)) await describeTypicalData(db);
+  if (isSqlite) await describeTypicalData(db);
 };
