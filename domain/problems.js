@@ -33,6 +33,8 @@ export const PROBLEMS = {
   signature_unreadable: 'The signature is not a readable PNG image',
   time_overlap: 'This overlaps the entry from {{start}} to {{end}}',
   import_refused: 'Nothing was imported: {{summary}}',
+  import_unfinished:
+    'The file was accepted, but only part of it is stored so far. The server adds the rest by itself, as soon as its database works and has room',
   storage_full: 'The server’s disk is full. Nothing was saved',
   database_unavailable: 'The database is not answering. Try again shortly',
   server_error: 'Something went wrong on the server',

@@ -17,6 +17,7 @@ const STATUSES = {
   too_large: 413,
   too_many_attempts: 429,
   server_error: 500,
+  import_unfinished: 500,
   database_unavailable: 503,
   storage_full: 507,
 };

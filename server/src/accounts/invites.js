@@ -28,6 +28,9 @@ export const revokeInvites = async (db, userId) => {
   return revoked.map((invite) => invite.token_hash);
 };
 
+export const purgeInvites = (db) =>
+  db.deleteFrom('invites').where('expires_at', '<=', daysFromNow(0)).execute();
+
 export const reissueInvite = async (db, user) => {
   await revokeInvites(db, user.id);
   return issueInvite(db, user);

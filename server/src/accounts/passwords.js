@@ -27,8 +27,11 @@ const assertNotLocked = async (db, email) => {
   if (lock) throw new Problem('too_many_attempts', { minutes: LOCK_MINUTES });
 };
 
+export const purgeFailures = (db) =>
+  db.deleteFrom('sign_in_failures').where('last_failed_at', '<=', lockStart()).execute();
+
 const countFailure = async (db, email) => {
-  await db.deleteFrom('sign_in_failures').where('last_failed_at', '<=', lockStart()).execute();
+  await purgeFailures(db);
   const failure = { last_failed_at: daysFromNow(0) };
   const { failures } = await db
     .insertInto('sign_in_failures')

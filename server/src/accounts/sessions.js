@@ -50,6 +50,9 @@ export const findSession = async (db, token = '') => {
   return { company, user: { id: user_id, role } };
 };
 
+export const purgeSessions = (db) =>
+  db.deleteFrom('sessions').where('last_used_at', '<=', daysFromNow(-UNUSED_DAYS)).execute();
+
 export const endSession = (db, token) =>
   db.deleteFrom('sessions').where('token_hash', '=', hashToken(token)).execute();
 

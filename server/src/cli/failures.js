@@ -29,6 +29,9 @@ const EXPLANATIONS = {
 
 /** What the command prints when it fails. Only a fault in the program itself gets a stack trace. */
 export const explainFailure = (error) => {
+  if (error instanceof Problem && error.cause) {
+    return `${error.message}.\nWhat stopped it: ${explainFailure(error.cause)}`;
+  }
   if (error instanceof OperatorError || error instanceof Problem) return error.message;
   // SQLite adds detail to a code, as in SQLITE_IOERR_WRITE.
   const code = /^SQLITE_[A-Z]+/.exec(error.code)?.[0] ?? error.code;

@@ -8,6 +8,8 @@ import { chosenCompany } from './companies.js';
 import { withProgress } from './progress.js';
 import { assertStoreExists, openStore } from './store.js';
 
+const STORING = 'Storing (if this is cut off, the server finishes it)';
+
 const readWithinLimit = async (file) => {
   const bytes = await buffer(createReadStream(file, { end: LIMITS.importBytes }));
   if (bytes.length <= LIMITS.importBytes) return bytes;
@@ -41,7 +43,10 @@ export const importCsv = async (kind, file, options) => {
 
   const settings = { preview, encoding, decimal_mark: decimalMark, date_order: dateOrder };
   const report = await withProgress(`Reading ${file}`, (onProgress) =>
-    importFile(context, kind, bytes, settings, onProgress),
+    importFile(context, kind, bytes, settings, {
+      onReading: onProgress,
+      onStoring: (done, total) => onProgress(done, total, STORING),
+    }),
   );
   await db.destroy();
 

@@ -30,6 +30,7 @@ export const TABLES = [
   'stock_movements',
   'time_entries',
   'reports',
+  'imports',
 ];
 
 /** With neither a folder nor a URL, the database is in memory. */

@@ -1,4 +1,5 @@
 import { buildApp } from '../app.js';
+import { keepHouse } from './housekeeping.js';
 import { loggerOptions } from './log.js';
 import { compressLargeText, securityHeaders } from './replyHooks.js';
 import { webApp } from './webApp.js';
@@ -25,6 +26,7 @@ export const startServer = async (db, address, options) => {
   app.addHook('onSend', securityHeaders({ isHttps }));
   app.addHook('onSend', compressLargeText);
   app.register(webApp);
+  app.addHook('onClose', await keepHouse(db, app.log));
 
   await app.listen({ host: address.ip, port: options.port });
   publicUrl ??= listeningUrl();

@@ -15,6 +15,6 @@ const toProblem = (error, request) => {
 /** Answers every failure in one shape. The detail of a 5xx goes to the log only. */
 export const sendError = (error, request, reply) => {
   const problem = toProblem(error, request);
-  if (problem.status >= 500) request.log.error({ err: error }, problem.message);
+  if (problem.status >= 500) request.log.error({ err: error.cause ?? error }, problem.message);
   return reply.code(problem.status).type('application/json').send(problem.toJSON());
 };

@@ -24,10 +24,9 @@ const provenMark = (text) => {
 
 /** The one thing that the cells prove, unless they prove nothing or disagree. */
 const agreed = (records, fields, prove) => {
+  const texts = new Set(records.flatMap(({ values }) => fields.map((field) => values[field])));
   const proofs = new Set(
-    records.flatMap(({ values }) =>
-      fields.map((field) => values[field]?.length <= LIMITS.nameLength && prove(values[field])),
-    ),
+    [...texts].map((text) => text?.length <= LIMITS.nameLength && prove(text)),
   );
   const found = [...proofs].filter(Boolean);
   return found.length === 1 ? found[0] : undefined;
@@ -56,6 +55,10 @@ export const cellReader = (records, settings) => {
     agreed(records, NUMBERS, (text) => provenMark(bare(text)));
   const order = settings.date_order ?? agreed(records, DATES, provenDateOrder);
 
+  const dates = new Map();
+  const readDate = (text) =>
+    dates.get(text) ?? dates.set(text, parseTypedDate(text, order)).get(text);
+
   const read = (field, text) => {
     if (text.length > LIMITS.noteLength) return { value: text };
     if (text.includes('\ufffd') || (settings.isCodePageAssumed && GARBLED_WORD.test(text))) {
@@ -63,7 +66,7 @@ export const cellReader = (records, settings) => {
     }
     if (FORMULA_ERROR.test(text)) return { problem: 'formula_error', params: { text } };
     if (text && NUMBERS.includes(field)) return parseTypedNumber(bare(text), mark);
-    if (text && DATES.includes(field)) return parseTypedDate(text, order);
+    if (text && DATES.includes(field)) return readDate(text);
     if (CODES.includes(field) && ROUNDED_CODE.test(text)) {
       return { problem: 'rounded_code', params: { text } };
     }

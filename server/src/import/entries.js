@@ -2,32 +2,43 @@ import { fieldProblem } from '../../../domain/problems.js';
 import { newServiceSchema, newStockItemSchema } from '../../../domain/schemas/catalog.js';
 import { deviceFields, newCustomerSchema } from '../../../domain/schemas/customers.js';
 import { validate } from '../../../domain/schemas/validate.js';
-import { customerKey, deviceKey, importedId, serviceKey, stockKey, words } from './identity.js';
+import {
+  customerKey,
+  deviceKey,
+  importedId,
+  importedPartId,
+  serviceKey,
+  stockKey,
+  words,
+} from './identity.js';
 
 const DEVICE_FIELDS = Object.keys(deviceFields.fields);
 
+const part = (schema, keyOf, blanks = {}) => ({ schema, keyOf, blanks });
+
+const CUSTOMER = part(newCustomerSchema, customerKey, { phone: '', email: '' });
+const DEVICE = part(
+  deviceFields,
+  deviceKey,
+  Object.fromEntries(DEVICE_FIELDS.map((field) => [field, ''])),
+);
+const ITEM = part(newStockItemSchema, stockKey, { qty: '0', min_qty: '0' });
+const SERVICE = part(newServiceSchema, serviceKey);
+
 /** What one row holds: one record, and beside a customer perhaps a device. */
 const PARTS = {
-  customers: (values) => [
-    { schema: newCustomerSchema, keyOf: customerKey, input: { phone: '', email: '', ...values } },
-    ...(DEVICE_FIELDS.some((field) => values[field])
-      ? [
-          {
-            schema: deviceFields,
-            keyOf: deviceKey,
-            input: { ...Object.fromEntries(DEVICE_FIELDS.map((field) => [field, ''])), ...values },
-          },
-        ]
-      : []),
-  ],
-  stock: (values) => [
-    {
-      schema: newStockItemSchema,
-      keyOf: stockKey,
-      input: { ...values, qty: values.qty || '0', min_qty: values.min_qty || '0' },
-    },
-  ],
-  services: (values) => [{ schema: newServiceSchema, keyOf: serviceKey, input: values }],
+  customers: (values) =>
+    DEVICE_FIELDS.some((field) => values[field]) ? [CUSTOMER, DEVICE] : [CUSTOMER],
+  stock: () => [ITEM],
+  services: () => [SERVICE],
+};
+
+const check = ({ schema, keyOf, blanks }, values) => {
+  const input = {};
+  for (const field in schema.fields)
+    input[field] = values[field] || (blanks[field] ?? values[field]);
+  const { value, problems } = validate(schema, input);
+  return { keyOf, value, problems };
 };
 
 /** A later row about the same record may fill its blanks, but not contradict it. */
@@ -52,18 +63,15 @@ export const entryCollector = (kind, companyId) => {
   const byId = new Map();
 
   const add = (row, values) => {
-    const parts = PARTS[kind](values).map((part) => ({
-      ...part,
-      ...validate(part.schema, part.input),
-    }));
-    const tidied = Object.assign({}, values, ...parts.map((part) => part.value));
-    const problems = Object.assign({}, ...parts.map((part) => part.problems));
+    const parts = PARTS[kind](values).map((each) => check(each, values));
+    const tidied = Object.assign({}, values, ...parts.map(({ value }) => value));
+    const problems = Object.assign({}, ...parts.map((each) => each.problems));
     if (Object.keys(problems).length > 0) return { tidied, problems };
 
     let owner;
     for (const { value, keyOf } of parts) {
       const key = keyOf(value);
-      const id = importedId(companyId, owner?.id ?? kind, key);
+      const id = owner ? importedPartId(owner.id, key) : importedId(companyId, kind, key);
       if (byId.has(id)) {
         Object.assign(problems, merge(byId.get(id), value));
       } else {

@@ -1,4 +1,5 @@
-import { v5 as uuidFromName } from 'uuid';
+import { hash } from 'node:crypto';
+import { v4 as uuidOf } from 'uuid';
 import { searchText } from '../../../domain/search.js';
 import { skuKey } from '../catalog/stockItems.js';
 
@@ -26,4 +27,9 @@ export const stockKey = ({ sku }) => skuKey(sku);
 export const serviceKey = ({ name }) => name.toLowerCase().replace(/\s+/g, ' ');
 
 /** An imported record's id follows from its key, so it is known again even after it was edited. */
-export const importedId = (companyId, ...keys) => uuidFromName(keys.join('\n'), companyId);
+export const importedId = (...keys) =>
+  uuidOf({ random: hash('sha256', keys.join('\n'), 'buffer') });
+
+/** It begins as its owner's does, so that both fall on neighbouring pages when stored in order. */
+export const importedPartId = (ownerId, key) =>
+  ownerId.slice(0, 4) + importedId(ownerId, key).slice(4);

@@ -4,6 +4,8 @@ import { reindexCustomer } from '../customers/reindex.js';
 import { insertMany } from '../database/writes.js';
 import { customerKey, deviceKey, serviceKey, stockKey } from './identity.js';
 
+const VALUES_PER_QUERY = 1000;
+
 const idsOf = (entries) => entries.map(({ id }) => id);
 
 /** Gives a function that finds the id of the stored record which an entry stands for. */
@@ -13,8 +15,14 @@ const matcher = (stored, keyOf) => {
   return ({ id, key }) => (ids.has(id) ? id : idsByKey.get(key));
 };
 
-const storedWith = (context, table, column, values) =>
-  companyRows(context, table).selectAll().where(column, 'in', values).execute();
+const storedWith = async (context, table, column, values) => {
+  const found = [];
+  for (let start = 0; start < values.length; start += VALUES_PER_QUERY) {
+    const some = values.slice(start, start + VALUES_PER_QUERY);
+    found.push(await companyRows(context, table).selectAll().where(column, 'in', some).execute());
+  }
+  return found.flat();
+};
 
 /** The stored records that may be among the entries: by id, or by an indexed part of their key. */
 const candidates = async (context, table, column, entries) => [
@@ -29,12 +37,22 @@ const candidates = async (context, table, column, entries) => [
 
 const valuesOf = (entries) => entries.map(({ value }) => value);
 
+const ownersOfDevices = async (context, customers) => {
+  const ids = idsOf(customers.flatMap(({ devices }) => devices));
+  const devices = await storedWith(context, 'devices', 'id', ids);
+  return new Map(devices.map((device) => [device.id, device.customer_id]));
+};
+
 const customers = async (context, entries) => {
   const stored = await candidates(context, 'customers', 'sort_name', entries);
-  const findCustomer = matcher(stored, customerKey);
+  const findByKey = matcher(stored, customerKey);
+  const ownerIds = await ownersOfDevices(context, entries);
+  // A customer who was typed in, and edited after an import, is known only by its devices.
+  const findCustomer = (customer) =>
+    customer.devices.map(({ id }) => ownerIds.get(id)).find(Boolean) ?? findByKey(customer);
   const storedIds = entries.map(findCustomer).filter(Boolean);
   const findDevice = matcher(
-    storedIds.length > 0 ? await storedWith(context, 'devices', 'customer_id', storedIds) : [],
+    await storedWith(context, 'devices', 'customer_id', storedIds),
     (device) => device.customer_id + deviceKey(device),
   );
   const newCustomers = [];

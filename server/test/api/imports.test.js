@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertFields, newFirm } from '../support/api.js';
-
-const send = (person, path, text) =>
-  person.call('POST', `/imports/${path}`, Buffer.from(text), { 'content-type': 'text/csv' });
+import { sendFile as send, stockFile } from '../support/imports.js';
 
 const imported = async (...args) => {
   const { status, body } = await send(...args);
@@ -96,6 +94,22 @@ test('records that were typed in are recognised, kept as they are, and gain new 
     (await manager.get('/services')).items.map(({ price }) => price),
     ['60.00'],
   );
+});
+
+test('a typed-in customer who gained devices by an import is recognised after an edit', async () => {
+  const { manager, addCustomer } = await newFirm();
+  const { id } = await addCustomer({ name: 'Sample Lettings', address: '9 High Street' });
+  await imported(manager, 'customers', CUSTOMERS);
+  await manager.patch(`/customers/${id}`, { name: 'Sample Homes' });
+  assertFields(await imported(manager, 'customers', CUSTOMERS), { created: 0, unchanged: 4 });
+});
+
+test('a long file that comes twice at once, after a part of it, is stored once', async () => {
+  const { manager } = await newFirm();
+  await imported(manager, 'stock', stockFile(300));
+  const reports = await Promise.all([1, 2].map(() => imported(manager, 'stock', stockFile(1000))));
+  assert.equal(reports[0].created + reports[1].created, 700);
+  assert.equal((await manager.get('/sync')).stock.length, 1000);
 });
 
 test('two companies can import the same file, and only managers may', async () => {

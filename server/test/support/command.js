@@ -18,7 +18,7 @@ export const temporaryFolder = (t) => {
   return folder;
 };
 
-const launch = (args, { command = [process.execPath, BIN], env, cwd } = {}) => {
+export const launch = (args, { command = [process.execPath, BIN], env, cwd } = {}) => {
   const child = spawn(command[0], [...command.slice(1), ...args], {
     cwd,
     env: { ...CLEAN_ENV, ...env },

@@ -74,6 +74,8 @@ const tables = (bytes) => ({
     created_by text not null references users, created_at text not null`,
   reports: `${OWNED}, kind text not null, month text not null, people text not null,
     pdf_key text not null references documents, created_at text not null`,
+  imports: `${OWNED}, user_id text references users, details text not null,
+    touched_at text not null, file ${bytes} not null`,
 });
 
 const INDEXES = {
