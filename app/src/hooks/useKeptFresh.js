@@ -4,27 +4,30 @@ import { useSelector } from 'react-redux';
 import { selectChangeCount } from '../store/sync/connectionSlice';
 
 /**
- * Runs a query again after anything has changed, once its screen is in front, or with
- * `onlyOnReturn` only as the screen comes back to the front. Gives `refresh`.
+ * Runs a query again after anything has changed, once its screen is in front, and then not again
+ * for `restMs`. Gives `refresh`.
  */
-const useKeptFresh = ({ refetch, isFetching, isUninitialized }, { onlyOnReturn = false } = {}) => {
+const useKeptFresh = ({ refetch, isFetching, isUninitialized }, restMs = 0) => {
   const isFocused = useIsFocused();
   // A screen in the background does not even render for a change.
   const changeCount = useSelector((state) => (isFocused ? selectChangeCount(state) : null));
   const seenCount = useRef(changeCount);
-  const wasAway = useRef(false);
+  const restsUntil = useRef(0);
 
   const refresh = useCallback(async () => {
     if (!isUninitialized) await refetch();
   }, [isUninitialized, refetch]);
 
   useEffect(() => {
-    if (changeCount === null) wasAway.current = true;
-    if (changeCount === null || isFetching || (onlyOnReturn && !wasAway.current)) return;
-    wasAway.current = false;
-    if (changeCount !== seenCount.current) refresh();
-    seenCount.current = changeCount;
-  }, [changeCount, isFetching, onlyOnReturn, refresh]);
+    if (changeCount === null) restsUntil.current = 0;
+    if (changeCount === null || changeCount === seenCount.current || isFetching) return undefined;
+    const timer = setTimeout(() => {
+      seenCount.current = changeCount;
+      restsUntil.current = Date.now() + restMs;
+      refresh();
+    }, restsUntil.current - Date.now());
+    return () => clearTimeout(timer);
+  }, [changeCount, isFetching, restMs, refresh]);
 
   return refresh;
 };

@@ -5,16 +5,15 @@ import { queries, selectLastAnswer } from '../store/cache/queries';
 import { isTransient } from '../utils/Problem';
 import useKeptFresh from './useKeptFresh';
 
-// A refresh reloads every page, which is too much to do at each change far down a list.
-const FOLLOWED_PAGES = 5;
+// A refresh reloads every page, so the further a list is scrolled, the longer it rests between two.
+const REST_PER_PAGE_MS = 500;
 
 /** A list that loads page by page. Offline, it is the first page as it was last received. */
 const usePagedList = (request) => {
   const query = queries.endpoints.pages.useInfiniteQuery(request ?? skipToken);
   const lastPage = useSelector((state) => selectLastAnswer(state, request));
-  const refresh = useKeptFresh(query, {
-    onlyOnReturn: query.currentData?.pages.length > FOLLOWED_PAGES,
-  });
+  const laterPages = (query.currentData?.pages.length ?? 1) - 1;
+  const refresh = useKeptFresh(query, laterPages * REST_PER_PAGE_MS);
 
   // A list says only once that its end is near, so a call during another fetch is remembered.
   const [wishes, wishForMore] = useReducer((count) => count + 1, 0);

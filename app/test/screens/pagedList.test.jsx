@@ -1,19 +1,26 @@
 import { NavigationContext } from '@react-navigation/native';
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { Provider } from 'react-redux';
 import usePagedList from '../../src/hooks/usePagedList';
 import CustomerService from '../../src/services/api/customers/CustomerService';
 import { phoneOf } from '../support/phone';
+import { renderApp } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
+import { openFromMenu } from '../support/user';
 
 const standIn = withStandIn();
 
+// As the stand-in for layout measures it.
+const ROW_HEIGHT = 60;
+
 const FOCUSED_SCREEN = { isFocused: () => true, addListener: () => () => {} };
 
-/** A list of seven customers, one to a page. */
+/** A list of two customers, one to a page. */
 const openList = async () => {
   const firm = await standIn.newFirm();
-  for (const letter of 'BCDEFGH') await firm.addCustomer({ name: `Sample ${letter}` });
+  for (const letter of 'BC') await firm.addCustomer({ name: `Sample ${letter}` });
   const phone = await phoneOf(firm.manager);
   const wrapper = ({ children }) => (
     <Provider store={phone.store}>
@@ -26,7 +33,7 @@ const openList = async () => {
   const letters = () => result.current.items.map(({ name }) => name.at(-1)).join('');
   const shows = (expected) => waitFor(() => expect(letters()).toBe(expected));
   await shows('B');
-  return { ...firm, phone, result, shows };
+  return { result, shows };
 };
 
 test('the next page comes even if the end was reached during a refresh', async () => {
@@ -38,20 +45,28 @@ test('the next page comes even if the end was reached during a refresh', async (
   await shows('BC');
 });
 
-test('a list follows other people’s changes, unless it is scrolled far down', async () => {
-  const { phone, result, shows, addCustomer } = await openList();
-  await addCustomer({ name: 'Sample A' });
-  await act(() => phone.sync());
-  await shows('A');
+const scrollToEnd = () => {
+  const list = screen.UNSAFE_getByType(FlashList);
+  const contentOffset = { x: 0, y: list.props.data.length * ROW_HEIGHT };
+  return act(async () =>
+    fireEvent.scroll(list.findByType(ScrollView), { nativeEvent: { contentOffset } }),
+  );
+};
 
-  for (const letters of ['AB', 'ABC', 'ABCD', 'ABCDE', 'ABCDEF']) {
-    act(() => result.current.loadMore());
-    await shows(letters);
+test('a list follows other people’s changes, however far down it is scrolled', async () => {
+  const { manager, addOrder, addDevice } = await standIn.newFirm();
+  const device = await addDevice();
+  const oldest = await addOrder({ device });
+  for (let count = 0; count < 300; count += 1) await addOrder({ device });
+  await renderApp(manager);
+  await openFromMenu('Orders');
+  await waitFor(async () => {
+    await scrollToEnd();
+    screen.getByText(oldest.number);
+  });
+
+  for (const description of ['Leaks at the valve', 'Leaks at the pump']) {
+    await manager.patch(`/orders/${oldest.id}`, { description });
+    await screen.findByText(description);
   }
-  await addCustomer({ name: 'Sample 1' });
-  await act(() => phone.sync());
-  await act(() => phone.idle());
-  await shows('ABCDEF');
-  await act(() => result.current.refresh());
-  await shows('1ABCDE');
 });
