@@ -9,19 +9,24 @@ import {
   selectNeedingAttention,
   selectWaiting,
 } from '../store/outbox/attention';
+import { dismissLateWork, selectLateWork } from '../store/outbox/lateWork';
 
-/** The work on this device that is not settled yet. `retry` and `dismiss` throw if they fail. */
+/** The work on this device that is not settled yet. Its actions throw if they fail. */
 const useAttention = () => {
   const dispatch = useDispatch();
   const orders = useSelector(selectOrders);
   const refused = useSelector(selectNeedingAttention);
+  const lateWork = useSelector(selectLateWork);
+  const isTimely = (entry) => !lateWork.some(({ entries }) => entries.includes(entry));
   const actions = useMemo(
-    () => bindActionCreators({ retry: retryEntry, dismiss: dismissEntry }, dispatch),
+    () =>
+      bindActionCreators({ retry: retryEntry, dismiss: dismissEntry, dismissLateWork }, dispatch),
     [dispatch],
   );
   return {
-    refused,
-    waiting: useSelector(selectWaiting),
+    lateWork,
+    refused: refused.filter(isTimely),
+    waiting: useSelector(selectWaiting).filter(isTimely),
     signedOrders: useSelector(selectSignedOrders),
     isOnDevice: (orderId) => orderId in orders,
     isHeldUp: (entry) => mustWait(entry, refused),

@@ -1,10 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { createAppStore } from '../../src/store/createAppStore';
 import { addTimeEntry } from '../../src/store/outbox/queueTime';
 import { restoreSession } from '../../src/store/session/storedSession';
 import { connectionLost } from '../../src/store/sync/connectionSlice';
+import { expectRunningTotal, openOrder, openTab } from '../support/orderScreen';
 import { goOffline, goOnline, renderApp, restartApp } from '../support/renderApp';
+import { completeWithSignature } from '../support/signing';
 import { withStandIn } from '../support/standIn';
 import { fillIn, tap } from '../support/user';
 
@@ -36,7 +38,7 @@ test('a refused entry is corrected and sent again', async () => {
   await tap('Correct');
   await fillIn({ 'Break (minutes)': '30' });
   await tap('Send again');
-  await screen.findByText('Everything has been sent');
+  await screen.findByText('Nothing is waiting');
   expect(await onServer()).toMatchObject([{ start: '11:00', minutes: 150 }]);
 });
 
@@ -44,7 +46,7 @@ test('a refused entry is dismissed only after a question', async () => {
   const { clash, onServer } = await openRefusedHours();
   await tap('Dismiss');
   await tap('Dismiss it');
-  await screen.findByText('Everything has been sent');
+  await screen.findByText('Nothing is waiting');
   expect(await onServer()).toEqual([clash]);
 });
 
@@ -57,7 +59,69 @@ test('the technician is told what the office changed, without doing anything', a
   await tap(/1 of your orders has changed/);
   await screen.findByText('Priority: Urgent (was Normal)');
   await tap('Got it');
-  await screen.findByText('Everything has been sent');
+  await screen.findByText('Nothing is waiting');
+});
+
+/** Does a whole job without a signal, while the office does `meanwhile` to the order. */
+const workTooLate = async (meanwhile) => {
+  const firm = await standIn.newFirm();
+  await firm.addItem();
+  const order = await firm.addOrder({ assignee_id: firm.technician.id });
+  await openOrder(firm.technician, order);
+  await goOffline();
+  await tap('Start');
+  await tap(/^Add Burner gasket/);
+  await expectRunningTotal('€18.00');
+  await openTab('Summary');
+  await tap('Add a work note');
+  await fillIn({ 'What was done': 'Gasket replaced' });
+  await tap('Save');
+  await screen.findByText('Gasket replaced');
+  await completeWithSignature();
+  await screen.findByText('Connect to finish the order');
+  await meanwhile(firm, `/orders/${order.id}`);
+  await goOnline();
+  await screen.findByText('1 of your orders has changed');
+  await tap(/changes need attention/);
+  return { number: order.number, onServer: () => firm.manager.get(`/orders/${order.id}`) };
+};
+
+const listedUnder = (heading) => {
+  let list = screen.getByText(heading).parent;
+  while (list.type !== 'View' || !list.props.accessible) list = list.parent;
+  return within(list)
+    .getAllByText(/Start|Added|note|Signature/)
+    .map((text) => text.props.children);
+};
+
+const NOT_RECORDED = ['Start of work', 'Work note: Gasket replaced', 'Signature of Sample Signer'];
+
+test('work on an order that was cancelled meanwhile is one entry, and one tap', async () => {
+  const { number, onServer } = await workTooLate(({ manager }, path) =>
+    manager.post(`${path}/cancel`, { reason: 'Called off' }),
+  );
+  await screen.findByText(`Order ${number} was cancelled meanwhile`);
+  expect(screen.getByText('Sample Bakery · Called off')).toBeOnTheScreen();
+  expect(listedUnder(/^Kept in its timeline/)).toEqual(['Added: Burner gasket, 1 pcs']);
+  expect(listedUnder(/^Not recorded/)).toEqual(NOT_RECORDED);
+
+  await tap('Got it');
+
+  await screen.findByText('Nothing is waiting');
+  expect((await onServer()).timeline.at(-1).kind).toBe('kept_aside');
+});
+
+test('so is work on an order that was reassigned, whose lines still count', async () => {
+  const { number, onServer } = await workTooLate(async ({ manager, addPerson }, path) =>
+    manager.patch(path, { assignee_id: (await addPerson()).id }),
+  );
+  await screen.findByText(`Order ${number} was reassigned meanwhile`);
+  expect(listedUnder(/^Not recorded/)).toEqual(NOT_RECORDED);
+
+  await tap('Got it');
+
+  await screen.findByText('Nothing is waiting');
+  expect(await onServer()).toMatchObject({ total: '18.00' });
 });
 
 test('the app asks no third party whether it is online', () => {

@@ -15,6 +15,7 @@ import useAttention from '../../../hooks/useAttention';
 import useOfficeChanges from '../../../hooks/useOfficeChanges';
 import useSynced from '../../../hooks/useSynced';
 import useSyncStatus from '../../../hooks/useSyncStatus';
+import LateWork from './LateWork';
 import OrderChangesNotice from './OrderChangesNotice';
 import RefusedEntry from './RefusedEntry';
 import { entrySubtitle, entryTitle, lastSyncText } from './syncWords';
@@ -48,11 +49,17 @@ const SyncNow = () => {
 const NeedsAttentionScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { refused, waiting, signedOrders, isOnDevice, isHeldUp, retry, dismiss } = useAttention();
-  const changedOrderIds = Object.keys(useOfficeChanges().notices);
+  const { lateWork, refused, waiting, signedOrders, ...attention } = useAttention();
+  const { isOnDevice, isHeldUp, retry, dismiss, dismissLateWork } = attention;
+  const officeChanges = useOfficeChanges();
+  const changedOrderIds = Object.keys(officeChanges.notices).filter(
+    (id) => !lateWork.some((work) => work.id === id),
+  );
   const { isStorageFull } = useSyncStatus();
   const openOrder = (id) => navigation.navigate(ROUTES.Order, { id });
-  const isSettled = [refused, waiting, signedOrders, changedOrderIds].every((list) => !list.length);
+  const isSettled = [lateWork, refused, waiting, signedOrders, changedOrderIds].every(
+    (list) => !list.length,
+  );
 
   return (
     <Screen title={t('common.screens.NeedsAttention')} footer={<SyncNow />}>
@@ -60,6 +67,13 @@ const NeedsAttentionScreen = ({ navigation }) => {
       {isSettled && (
         <EmptyState icon="cloud-check" title={t('sync.allSent')} text={t('sync.allSentHint')} />
       )}
+      {lateWork.map((work) => (
+        <LateWork
+          key={work.id}
+          work={work}
+          onDismiss={() => dismissLateWork(work).then(() => officeChanges.dismiss(work.id))}
+        />
+      ))}
       {refused.length > 0 && (
         <Section flush icon="alert" title={t('sync.refused')}>
           {refused.map((entry) => (

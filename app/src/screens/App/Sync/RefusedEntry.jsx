@@ -31,13 +31,12 @@ const RefusedEntry = ({ entry, onRetry, onDismiss, onOpenOrder }) => {
   const close = () => setDialog(null);
   const title = entryTitle(entry, t, format);
   const canRetry = !FINAL_REFUSALS.includes(entry.problem.code);
-  const isKeptAside = entry.status === 'kept_aside';
 
   return (
     <ListRow title={title} subtitle={entrySubtitle(entry, t, format)}>
       <View style={styles.details}>
         {Boolean(entry.details.text) && <Text selectable>{entry.details.text}</Text>}
-        <Notice kind={isKeptAside ? 'info' : 'warning'} text={problemText(entry.problem)} />
+        <Notice kind="warning" text={problemText(entry.problem)} />
         <View style={layoutStyles.wrap}>
           {canRetry && isCorrectable(entry) && (
             <Button label={t('sync.correct.open')} onPress={() => setDialog('correct')} />
@@ -50,11 +49,7 @@ const RefusedEntry = ({ entry, onRetry, onDismiss, onOpenOrder }) => {
             />
           )}
           {onOpenOrder && <Button kind="text" label={t('sync.openOrder')} onPress={onOpenOrder} />}
-          <Button
-            kind="text"
-            label={t(isKeptAside ? 'sync.gotIt' : 'sync.dismiss.open')}
-            onPress={() => (isKeptAside ? onDismiss().catch(showError) : setDialog('dismiss'))}
-          />
+          <Button kind="text" label={t('sync.dismiss.open')} onPress={() => setDialog('dismiss')} />
         </View>
       </View>
       {dialog === 'correct' && (
