@@ -50,6 +50,10 @@ for (const [name, [device, options, textScale]] of Object.entries(SCREENS)) {
     await checkOnceShown(button(page, 'Put on hold'));
 
     await button(page, 'Complete').click();
+    if (device === 'phone') {
+      await checkOnceShown(button(page, 'Continue to sign'));
+      await button(page, 'Continue to sign').click();
+    }
     await drawSignature(page);
     await checkOnceShown(button(page, 'Confirm'));
     await button(page, 'Use “Sample Bakery”').click();

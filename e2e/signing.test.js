@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { SIGNATURE_SIZE } from '../domain/signature.js';
 import { browserTest } from './support/browserTest.js';
-import { button, firmWithOrder, openOrderAs } from './support/orderScreen.js';
+import { button, firmWithOrder, openOrderAs, recordUsualJob } from './support/orderScreen.js';
 import { drawSignature, shownPdf, signaturePad } from './support/signing.js';
 
 const startedOrderOn = async (page, server) => {
@@ -49,6 +49,49 @@ browserTest('a blank pad or a tap completes nothing', async ({ server, openPage 
   const { status, signature_key: key } = await current();
   assert.deepEqual({ status, key }, { status: 'in_progress', key: null });
 });
+
+const isInSight = (locator) =>
+  locator.evaluate(
+    (element) =>
+      new Promise((resolve) =>
+        new IntersectionObserver(([{ intersectionRatio }]) =>
+          resolve(intersectionRatio > 0.99),
+        ).observe(element),
+      ),
+  );
+
+browserTest(
+  'on a small phone the customer reads first, and again after a change',
+  async (browser) => {
+    const page = await browser.openPage('phone', { viewport: { width: 320, height: 568 } });
+    const { technician, manager, order, addItem, addService } = await firmWithOrder(browser.server);
+    await Promise.all([addItem(), addService()]);
+    await openOrderAs(page, technician, order);
+    await recordUsualJob(page);
+    await button(page, 'Complete').click();
+    await button(page, 'Continue to sign').waitFor();
+    for (const line of ['Burner gasket', 'Annual service', 'Trip']) {
+      assert.ok(
+        await isInSight(page.getByTestId(`amount:${line}`).filter({ visible: true })),
+        line,
+      );
+    }
+
+    await button(page, 'Continue to sign').click();
+    await drawSignature(page);
+    await manager.patch(`/orders/${order.id}`, { work_note: 'Flue checked' });
+    await page.getByText('Flue checked').filter({ visible: true }).waitFor();
+    await button(page, 'Continue to sign').click();
+    await drawSignature(page);
+    await button(page, 'Read it again').click();
+    await button(page, 'Continue to sign').click();
+
+    assert.ok(await isInSight(button(page, 'Use “Sample Bakery”')));
+    await button(page, 'Use “Sample Bakery”').click();
+    await button(page, 'Confirm').click();
+    await shownPdf(page).getByText('Flue checked').waitFor();
+  },
+);
 
 browserTest('every stroke is kept when the screen turns or shrinks', async (browser) => {
   const page = await browser.openPage('phone');

@@ -14,6 +14,12 @@ const layoutStyles = StyleSheet.create({
     columnGap: theme.space.sm,
   },
   stack: { gap: theme.space.lg },
+  card: {
+    overflow: 'hidden',
+    borderRadius: theme.radius.md,
+    backgroundColor: theme.colors.surface,
+    boxShadow: theme.shadow,
+  },
   column: { width: '100%', maxWidth: theme.widths.readable, alignSelf: 'center' },
   desk: { maxWidth: theme.widths.desk },
 });

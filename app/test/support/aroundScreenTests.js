@@ -1,9 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { switchNetwork } from './network';
 
 // Screens wait on a real server, perhaps on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Jest's own window has text of twice the usual size.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 const logWarning = console.warn;
 console.warn = (...parts) => {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import layoutStyles from '../../styles/layoutStyles';
 import theme from '../../themes/theme';
 import Icon from '../atoms/Icon';
 import IconButton from '../atoms/IconButton';
@@ -6,7 +7,7 @@ import Text from '../atoms/Text';
 
 /** A white card under a navy title band. `flush` drops the padding, for rows that bring their own. */
 const Section = ({ title, icon, action, flush, style, children }) => (
-  <View style={[styles.section, style]}>
+  <View style={[layoutStyles.card, style]}>
     <View style={styles.band}>
       {icon && <Icon name={icon} size={20} color="onDark" />}
       <Text role="heading" aria-level={2} bold color="onDark" style={styles.title}>
@@ -21,12 +22,6 @@ const Section = ({ title, icon, action, flush, style, children }) => (
 const { colors, space } = theme;
 
 const styles = StyleSheet.create({
-  section: {
-    overflow: 'hidden',
-    borderRadius: theme.radius.md,
-    backgroundColor: colors.surface,
-    boxShadow: theme.shadow,
-  },
   band: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,32 +12,55 @@ import { deviceName } from '../../../helpers/deviceName';
 import layoutStyles from '../../../styles/layoutStyles';
 import theme from '../../../themes/theme';
 
-/** Everything that the signature covers. The total stays in sight while the rest scrolls. */
-const CustomerCopy = ({ order, onSaveNote }) => {
+const Work = ({ order, onSaveNote }) => {
   const { t } = useTranslation();
-  const { money } = useFormat();
   const [isWritingNote, setWritingNote] = useState(false);
   const { customer, device } = order;
   return (
-    <View style={styles.card}>
-      <HintedScroll style={styles.scroller} contentContainerStyle={styles.content}>
-        <View>
-          <Text bold>{customer.name}</Text>
-          <Text variant="small" color="muted">
-            {[siteAddress(order), deviceName(device), device.serial].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-        {Boolean(order.work_note) && <Text>{order.work_note}</Text>}
-        <StatementLines order={order} />
-        {!order.work_note && onSaveNote && (
-          <Button
-            kind="text"
-            icon="pencil"
-            label={t('work.note.add')}
-            onPress={() => setWritingNote(true)}
-          />
-        )}
-      </HintedScroll>
+    <HintedScroll style={styles.scroller} contentContainerStyle={styles.content}>
+      <View>
+        <Text bold>{customer.name}</Text>
+        <Text variant="small" color="muted">
+          {[siteAddress(order), deviceName(device), device.serial].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      {Boolean(order.work_note) && <Text>{order.work_note}</Text>}
+      <StatementLines order={order} />
+      {!order.work_note && onSaveNote && (
+        <Button
+          kind="text"
+          icon="pencil"
+          label={t('work.note.add')}
+          onPress={() => setWritingNote(true)}
+        />
+      )}
+      {isWritingNote && (
+        <WorkNoteDialog note="" onSave={onSaveNote} onClose={() => setWritingNote(false)} />
+      )}
+    </HintedScroll>
+  );
+};
+
+/**
+ * Everything that the signature covers. The total stays in sight while the rest scrolls. Given
+ * `onUnfold`, the rest is folded into a button.
+ */
+const CustomerCopy = ({ order, onSaveNote, onUnfold }) => {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  return (
+    <View style={[layoutStyles.card, styles.grow]}>
+      {onUnfold ? (
+        <Button
+          kind="text"
+          icon="text-box-outline"
+          label={t('signature.readAgain')}
+          onPress={onUnfold}
+          style={styles.grow}
+        />
+      ) : (
+        <Work order={order} onSaveNote={onSaveNote} />
+      )}
       <View accessible style={[layoutStyles.row, styles.total]}>
         <View style={layoutStyles.fill}>
           <Text bold color="onDark" maxFontSizeMultiplier={1.3}>
@@ -53,9 +76,6 @@ const CustomerCopy = ({ order, onSaveNote }) => {
           {money(order.total)}
         </Text>
       </View>
-      {isWritingNote && (
-        <WorkNoteDialog note="" onSave={onSaveNote} onClose={() => setWritingNote(false)} />
-      )}
     </View>
   );
 };
@@ -63,13 +83,7 @@ const CustomerCopy = ({ order, onSaveNote }) => {
 const { colors, space } = theme;
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    overflow: 'hidden',
-    borderRadius: theme.radius.md,
-    backgroundColor: colors.surface,
-    boxShadow: theme.shadow,
-  },
+  grow: { flexGrow: 1 },
   scroller: { flexGrow: 1, minHeight: theme.touch * 2 },
   content: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   total: {

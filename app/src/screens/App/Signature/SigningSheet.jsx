@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { isOpen } from '../../../../../domain/orderStatus.js';
 import { signatureCovers } from '../../../../../domain/signature.js';
 import Button from '../../../components/atoms/Button';
+import TapShield from '../../../components/atoms/TapShield';
 import EmptyState from '../../../components/molecules/EmptyState';
 import FormSubmit from '../../../components/molecules/form/FormSubmit';
 import FormText from '../../../components/molecules/form/FormText';
@@ -12,41 +13,25 @@ import SignaturePad from '../../../components/organisms/SignaturePad/SignaturePa
 import layoutStyles from '../../../styles/layoutStyles';
 import theme from '../../../themes/theme';
 import CustomerCopy from './CustomerCopy';
+import useInk from './useInk';
 
 // A phone on its side has no room for anything above the pad.
 const SIDE_BY_SIDE_UNDER = 500;
+// Under this height the pad would leave room for a line or two, so reading is a step of its own.
+const READ_FIRST_UNDER = 700;
 const PAD_SHARE_OF_HEIGHT = 0.3;
-
-/** The form's `ink`, which counts only while the order is what the customer saw as they began. */
-const useInk = (order) => {
-  const { t } = useTranslation();
-  const { values, setValues, submitCount } = useFormikContext();
-  const validInk = ({ ink }) => (ink && signatureCovers(ink.digest, order) ? ink : null);
-  const ink = validInk(values);
-
-  const problem = () => {
-    if (values.ink && !ink) return t('problems.signature_outdated');
-    if (ink?.isOnlyTaps) return t('signature.onlyTaps');
-    return submitCount > 0 && !ink ? t('signature.signFirst') : undefined;
-  };
-
-  const onChange = (redraw) =>
-    setValues((current) => {
-      const drawn = redraw(validInk(current));
-      return { ...current, ink: drawn ? { ...drawn, digest: order.digest } : '' };
-    });
-
-  return { ink, onChange, error: problem() };
-};
 
 /** What the customer reads, the name field, the pad and its two buttons. The pad never scrolls. */
 const SigningSheet = ({ order, padRef, onSaveNote }) => {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { values, setFieldValue, isSubmitting, status, submitCount } = useFormikContext();
   const pad = useInk(order);
   const reading = useRef(null);
   const [isTyping, setTyping] = useState(false);
+  // Settled once, since a keyboard changes the height.
+  const [readsFirst] = useState(height / fontScale < READ_FIRST_UNDER);
+  const [readDigest, setReadDigest] = useState(null);
   const isSideBySide = width > height && height < SIDE_BY_SIDE_UNDER;
 
   // Where room is short, the name field follows the keyboard or its error into sight.
@@ -59,6 +44,20 @@ const SigningSheet = ({ order, padRef, onSaveNote }) => {
     return <EmptyState icon="draw" title={t(`problems.${reason}`)} />;
   }
 
+  const copy = { order, onSaveNote: pad.ink ? undefined : onSaveNote };
+  if (readsFirst && !isSubmitting && !signatureCovers(readDigest, order)) {
+    return (
+      <View style={[styles.sheet, layoutStyles.column]}>
+        <CustomerCopy {...copy} />
+        <Button
+          icon="draw"
+          label={t('signature.continue')}
+          onPress={() => setReadDigest(order.digest)}
+        />
+      </View>
+    );
+  }
+
   return (
     <View style={[styles.sheet, isSideBySide ? styles.sideBySide : layoutStyles.column]}>
       <ScrollView
@@ -69,7 +68,7 @@ const SigningSheet = ({ order, padRef, onSaveNote }) => {
         style={styles.reading}
         contentContainerStyle={styles.readingContent}
       >
-        <CustomerCopy order={order} onSaveNote={pad.ink ? undefined : onSaveNote} />
+        <CustomerCopy {...copy} onUnfold={readsFirst && (() => setReadDigest(null))} />
         <View>
           <FormText
             name="signer_name"
@@ -115,6 +114,7 @@ const SigningSheet = ({ order, padRef, onSaveNote }) => {
           </View>
         </View>
       </View>
+      {readsFirst && <TapShield />}
     </View>
   );
 };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { isCalendarDate } from '../../../../../domain/calendar.js';
 import { isManager } from '../../../../../domain/roles.js';
 import ConfirmDialog from '../../../components/molecules/ConfirmDialog';
@@ -14,7 +14,7 @@ import { showToast } from '../../../helpers/toasts';
 import useSession from '../../../hooks/useSession';
 import useTimeEntries from '../../../hooks/useTimeEntries';
 import useToday from '../../../hooks/useToday';
-import theme from '../../../themes/theme';
+import layoutStyles from '../../../styles/layoutStyles';
 import Day from './Day';
 import PersonSelect from './PersonSelect';
 import WeekHeading from './WeekHeading';
@@ -77,7 +77,7 @@ const TimeSheetScreen = ({ navigation, route: { params = {} } }) => {
       {!isWhole && !sheet.loading && !sheet.error && (
         <Notice kind="warning" text={t('timeSheet.onlyUnsent')} />
       )}
-      <View style={styles.week}>
+      <View style={layoutStyles.card}>
         <WeekHeading
           week={week}
           minutes={isWhole ? sheet.minutes : null}
@@ -109,14 +109,5 @@ const TimeSheetScreen = ({ navigation, route: { params = {} } }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  week: {
-    overflow: 'hidden',
-    borderRadius: theme.radius.md,
-    backgroundColor: theme.colors.surface,
-    boxShadow: theme.shadow,
-  },
-});
 
 export default TimeSheetScreen;
