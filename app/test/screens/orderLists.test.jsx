@@ -78,6 +78,23 @@ test('all of a sick technician’s orders go to a colleague at once', async () =
   expect((await manager.get(`/orders/${draft.id}`)).assignee_id).toBeNull();
 });
 
+test('orders are ticked one by one, and a closed one cannot be', async () => {
+  const { manager, addOrder } = await standIn.newFirm();
+  const [open, closed] = [await addOrder(), await addOrder()];
+  await manager.post(`/orders/${closed.id}/cancel`, { reason: 'Duplicate' });
+  const box = ({ number }) => screen.getByRole('checkbox', { name: new RegExp(number) });
+  await renderApp(manager);
+  await openFromMenu('Orders');
+  await expectOrders(open, closed);
+  await tap('Reassign orders');
+
+  expect(box(closed)).toBeDisabled();
+  fireEvent.press(box(open));
+  expect(box(open)).toBeChecked();
+  fireEvent.press(box(open));
+  expect(box(open)).not.toBeChecked();
+});
+
 test('the Dashboard shows a hold with its reason', async () => {
   const { manager, technician, addOrder } = await standIn.newFirm();
   const { id } = await addOrder({ assignee_id: technician.id });

@@ -4,7 +4,6 @@ import { useFormat } from '../../context/formatContext';
 import layoutStyles from '../../styles/layoutStyles';
 import orderColors from '../../styles/orderColors';
 import theme from '../../themes/theme';
-import Icon from '../atoms/Icon';
 import Text from '../atoms/Text';
 import Touchable from '../atoms/Touchable';
 import DeviceTypeFlag from '../molecules/DeviceTypeFlag';
@@ -12,24 +11,17 @@ import OrderFlags from '../molecules/OrderFlags';
 import OrderSnags from '../molecules/OrderSnags';
 import StatusChip from '../molecules/StatusChip';
 
-/** `children` go under the problem. Given `selected`, the card is a checkbox. */
-const OrderCard = ({ order, selected, onPress, style, children, ...props }) => {
+/** `children` go under the problem. A `mark` stands before the number. */
+const OrderCard = ({ order, mark, style, children, ...props }) => {
   const format = useFormat();
   const { color, tint, ink } = orderColors(order, format.today());
-  const isCheckbox = selected !== undefined;
   return (
-    <Touchable
-      role={isCheckbox ? 'checkbox' : 'button'}
-      aria-checked={selected}
-      onPress={onPress}
-      style={[styles.card, { backgroundColor: tint }, style]}
-      {...props}
-    >
+    <Touchable style={[styles.card, { backgroundColor: tint }, style]} {...props}>
       <View style={[styles.stripe, { backgroundColor: color }]} />
       <View style={styles.body}>
         <View style={layoutStyles.spread}>
           <View style={layoutStyles.row}>
-            {isCheckbox && <Icon name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} />}
+            {mark}
             <Text variant="heading" color={ink}>
               {order.number}
             </Text>

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { isOpen } from '../../../../../domain/orderStatus.js';
 import { isManager } from '../../../../../domain/roles.js';
 import Notice from '../../../components/molecules/Notice';
 import Screen from '../../../components/molecules/Screen';
@@ -18,7 +17,7 @@ import AssigneeLine from './AssigneeLine';
 import FilterBar from './List/FilterBar';
 import OrderTableHead from './List/OrderTableHead';
 import OrderTableRow from './List/OrderTableRow';
-import SelectionBar from './List/SelectionBar';
+import useChoosing from './List/useChoosing';
 import newOrderAction from './newOrderAction';
 
 /** The route's params are the filters, so a filtered list has an address of its own. */
@@ -28,8 +27,7 @@ const OrdersScreen = ({ navigation, route }) => {
   const mayAssign = isManager(useSession().user);
   const { filters, problems } = readOrderFilters(route.params);
   const { list, people, fetchOpenOrders } = useOrderList(filters);
-  // Null until the manager starts choosing orders to reassign.
-  const [chosen, setChosen] = useState(null);
+  const { start, choosing } = useChoosing(fetchOpenOrders);
   const [clearCount, setClearCount] = useState(0);
   const isTable = width >= theme.widths.tableFrom * fontScale;
 
@@ -38,16 +36,10 @@ const OrdersScreen = ({ navigation, route }) => {
     setClearCount(clearCount + 1);
   };
 
-  const pressProps = (order) => {
-    if (!chosen) return { onPress: () => navigation.navigate(ROUTES.Order, { id: order.id }) };
-    const selected = chosen.some(({ id }) => id === order.id);
-    const others = chosen.filter(({ id }) => id !== order.id);
-    return {
-      selected,
-      disabled: !isOpen(order) && !selected,
-      onPress: () => setChosen(selected ? others : [...others, order]),
+  const pressProps = (order) =>
+    choosing?.rowProps(order) ?? {
+      onPress: () => navigation.navigate(ROUTES.Order, { id: order.id }),
     };
-  };
 
   const renderOrder = (order) =>
     isTable ? (
@@ -70,23 +62,10 @@ const OrdersScreen = ({ navigation, route }) => {
           title: t(mayAssign ? 'dashboard.empty' : 'orders.mine.empty'),
         };
 
-  const frame = chosen
-    ? {
-        title: t('orders.select.count', { count: chosen.length }),
-        leading: { icon: 'close', label: t('orders.select.stop'), onPress: () => setChosen(null) },
-        footer: <SelectionBar chosen={chosen} fetchAll={fetchOpenOrders} onChange={setChosen} />,
-      }
-    : {
-        title: t('common.screens.Orders'),
-        actions: [
-          mayAssign && {
-            icon: 'account-switch',
-            label: t('orders.select.start'),
-            onPress: () => setChosen([]),
-          },
-        ],
-        mainAction: mayAssign && newOrderAction(navigation, t),
-      };
+  const frame = choosing?.frame ?? {
+    title: t('common.screens.Orders'),
+    ...(mayAssign && { actions: [start], mainAction: newOrderAction(navigation, t) }),
+  };
 
   return (
     <Screen {...frame} wide={isTable} scroll={false}>
@@ -110,7 +89,7 @@ const OrdersScreen = ({ navigation, route }) => {
           />
         )}
       </View>
-      {isTable && list.items.length > 0 && <OrderTableHead isChoosing={Boolean(chosen)} />}
+      {isTable && list.items.length > 0 && <OrderTableHead isChoosing={Boolean(choosing)} />}
       <PagedList
         key={`${isTable} ${JSON.stringify({ ...filters, q: undefined })}`}
         wide={isTable}

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { siteAddress } from '../../../../../../domain/devices.js';
-import Icon from '../../../../components/atoms/Icon';
 import Text from '../../../../components/atoms/Text';
 import Touchable from '../../../../components/atoms/Touchable';
 import DeviceTypeFlag from '../../../../components/molecules/DeviceTypeFlag';
@@ -13,15 +12,12 @@ import table from '../../../../styles/orderTableStyles';
 import theme from '../../../../themes/theme';
 import AssigneeLine from '../AssigneeLine';
 
-/** An order card laid out for a desk. Given `selected`, the row is a checkbox. */
-const OrderTableRow = ({ order, selected, ...props }) => {
+/** An order card laid out for a desk. */
+const OrderTableRow = ({ order, mark, ...props }) => {
   const format = useFormat();
   const { color, tint, ink } = orderColors(order, format.today());
-  const isCheckbox = selected !== undefined;
   return (
     <Touchable
-      role={isCheckbox ? 'checkbox' : 'button'}
-      aria-checked={selected}
       style={[
         table.row,
         styles.row,
@@ -30,7 +26,7 @@ const OrderTableRow = ({ order, selected, ...props }) => {
       ]}
       {...props}
     >
-      {isCheckbox && <Icon name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} />}
+      {mark}
       <View style={table.number}>
         <Text bold color={ink}>
           {order.number}
