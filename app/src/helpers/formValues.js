@@ -28,3 +28,11 @@ export const readFormValues = (schema, typed) => {
     ? { problems: { ...result.problems, ...unreadable } }
     : result;
 };
+
+/** A record's values for the keys of `fields`. */
+export const pickFields = (fields, record) =>
+  Object.fromEntries(Object.keys(fields).map((name) => [name, record[name]]));
+
+/** An edit sends only these, so that it undoes nobody else's change. */
+export const changedFields = (before, after) =>
+  Object.fromEntries(Object.entries(after).filter(([name, value]) => value !== before[name]));

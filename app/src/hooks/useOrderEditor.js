@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { changedFields } from '../helpers/formValues';
 import CustomerService from '../services/api/customers/CustomerService';
 import DeviceService from '../services/api/devices/DeviceService';
 import OrderService from '../services/api/orders/OrderService';
@@ -28,19 +29,13 @@ export const useEditorStart = ({ id, customerId, deviceId }) => {
   return { data: {} };
 };
 
-/** An edit sends only what differs from `before`, so it undoes nobody else's change. */
 export const useSaveOrder = (orderId) => {
   const { submit } = useAction((fields, retryId) =>
     orderId
       ? OrderService.update(orderId, { ...fields, change_id: retryId })
       : OrderService.create({ ...fields, id: retryId }),
   );
-  return (order, before) =>
-    submit(
-      Object.fromEntries(
-        Object.entries(order).filter(([name, value]) => !orderId || value !== before[name]),
-      ),
-    );
+  return (order, before) => submit(orderId ? changedFields(before, order) : order);
 };
 
 export const useCustomerSearch = () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { clientFor } from '../../../server/test/support/client.js';
+import { COMPANY } from '../../../server/test/support/firm.js';
 import { select } from '../support/pickers';
 import { goOffline, renderApp } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
@@ -38,8 +39,34 @@ test('a manager changes the rates, the time zone and the PDFs’ language', asyn
   await tap(/^America\/New York/);
   await tap('Save');
 
-  await screen.findByText('VAT 5.5% · €0.455 per km · America/New_York');
+  await screen.findByText('VAT 5.5% · €0.455 per km · America/New York');
   expect(await manager.get('/company')).toMatchObject({ language: 'es' });
+});
+
+test.each([
+  ['kyiv', 'Europe/Kyiv', 'Europe/Kiev'],
+  ['calcutta', 'Asia/Kolkata', 'Asia/Calcutta'],
+])('a search for %s shows the zone by today’s name', async (typed, name, stored) => {
+  const manager = await openSettings('manager');
+  await tap(/Company details/);
+  await tap('Time zone: UTC');
+  await fillIn({ 'City, such as Madrid': typed });
+  await tap(new RegExp(`^${name}`));
+  await tap('Save');
+
+  await screen.findByText(`VAT 20% · €0.50 per km · ${name}`);
+  expect(await manager.get('/company')).toMatchObject({ time_zone: stored });
+});
+
+test('saving the company’s details undoes no colleague’s change', async () => {
+  const manager = await openSettings('manager');
+  await tap(/Company details/);
+  await fillIn({ 'Price per km': '0.60' });
+  await manager.put('/company', { ...COMPANY, name: 'Sample Boilers', vat_rate: '21' });
+  await screen.findAllByText('Sample Boilers', { includeHiddenElements: true });
+  await tap('Save');
+
+  await screen.findByText('VAT 21% · €0.60 per km · UTC');
 });
 
 test('a service is added to the price list, and its price changed', async () => {

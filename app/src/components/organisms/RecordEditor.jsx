@@ -2,17 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { validate } from '../../../../domain/schemas/validate.js';
+import { changedFields, pickFields } from '../../helpers/formValues';
 import { showToast } from '../../helpers/toasts';
 import Form from '../molecules/form/Form';
 import FormSubmit from '../molecules/form/FormSubmit';
 import LoadState from '../molecules/LoadState';
 import Screen from '../molecules/Screen';
-
-const valuesFor = (blank, record = blank) =>
-  Object.fromEntries(Object.keys(blank).map((name) => [name, record[name]]));
-
-const differences = (before, after) =>
-  Object.fromEntries(Object.entries(after).filter(([name, value]) => value !== before[name]));
 
 const EditorForm = ({
   title,
@@ -26,11 +21,11 @@ const EditorForm = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [start] = useState(() => valuesFor(blank, record.data));
+  const [start] = useState(() => pickFields(blank, record.data ?? blank));
 
   const submit = async (values) => {
     const saved = await save(
-      record.isNew ? values : differences(validate(schema, start).value ?? {}, values),
+      record.isNew ? values : changedFields(validate(schema, start).value ?? {}, values),
     );
     if (record.isNew && onCreated) return onCreated(saved);
     showToast(t('common.saved'));

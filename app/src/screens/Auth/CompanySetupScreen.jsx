@@ -7,8 +7,9 @@ import Form from '../../components/molecules/form/Form';
 import FormSubmit from '../../components/molecules/form/FormSubmit';
 import FormText from '../../components/molecules/form/FormText';
 import CurrencyField from '../../components/organisms/CurrencyField';
-import useSaveCompany from '../../hooks/useSaveCompany';
+import { zoneName } from '../../helpers/zoneName';
 import useSession from '../../hooks/useSession';
+import { useSaveCompany } from '../../hooks/useSettings';
 import AuthFrame from './AuthFrame';
 
 const CompanySetupScreen = () => {
@@ -36,7 +37,7 @@ const CompanySetupScreen = () => {
         <FormText name="vat_rate" label={t('auth.setup.vatRate')} />
         <FormText name="km_rate" label={t('auth.setup.kmRate')} hint={t('auth.setup.kmRateHint')} />
         <Text variant="small" color="muted">
-          {t('auth.setup.timeZone', { zone: fromDevice.time_zone })}
+          {t('auth.setup.timeZone', { zone: zoneName(fromDevice.time_zone) })}
         </Text>
         <FormSubmit label={t('auth.setup.submit')} />
       </Form>

@@ -12,6 +12,7 @@ import { useFormat } from '../../../context/formatContext';
 import { ROLE_ICONS } from '../../../data/icons';
 import { LANGUAGE_OPTIONS } from '../../../data/languages';
 import { ROUTES } from '../../../data/routes';
+import { zoneName } from '../../../helpers/zoneName';
 import useLanguage from '../../../hooks/useLanguage';
 import useSession from '../../../hooks/useSession';
 import PasswordDialog from './PasswordDialog';
@@ -23,7 +24,7 @@ const CompanySection = ({ company, navigate }) => {
   const summary = {
     vat: format.number(company.vat_rate),
     rate: format.rate(company.km_rate),
-    zone: company.time_zone,
+    zone: zoneName(company.time_zone),
   };
   return (
     <Section flush icon="domain" title={company.name}>

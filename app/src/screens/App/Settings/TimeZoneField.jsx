@@ -6,7 +6,7 @@ import ListRow from '../../../components/molecules/ListRow';
 import PickerButton from '../../../components/molecules/PickerButton';
 import PickerSheet from '../../../components/organisms/PickerSheet';
 import { zoneName } from '../../../helpers/zoneName';
-import useTimeZones from '../../../hooks/useTimeZones';
+import { useTimeZones } from '../../../hooks/useSettings';
 
 const ZonePicker = ({ current, onPick, onClose }) => {
   const { t } = useTranslation();
@@ -19,12 +19,12 @@ const ZonePicker = ({ current, onPick, onClose }) => {
       onSearch={setQuery}
       autoFocus
       list={zones}
-      renderItem={({ id, isOwn }) => (
+      renderItem={({ id, name, isOwn }) => (
         <ListRow
-          title={zoneName(id)}
+          title={name}
           subtitle={isOwn && t('settings.company.deviceZone')}
           right={isTimeZone(id) ? wallClock(id).time : null}
-          selected={id === current}
+          selected={name === zoneName(current)}
           onPress={() => onPick(id)}
         />
       )}
