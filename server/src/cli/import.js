@@ -53,6 +53,11 @@ export const importCsv = async (kind, file, options) => {
   if (report.ignored_columns.length > 0) {
     console.error(`These columns are not imported: ${report.ignored_columns.join(', ')}`);
   }
+  if (!encoding && report.encoding?.startsWith('windows')) {
+    console.error(
+      `The file is not Unicode, so ${report.encoding} was assumed. If that gives wrong letters, name another with --encoding`,
+    );
+  }
   if (report.error_count > 0) throw refusal(report);
   if (preview) console.table(report.sample);
   console.log(outcome(kind, report, preview));

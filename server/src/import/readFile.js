@@ -20,8 +20,8 @@ const EMPTY = {
   sample: [],
 };
 
-const read = ({ kind, bytes, companyId, currency, settings }, onProgress) => {
-  const { text, encoding } = decode(Buffer.from(bytes), settings.encoding);
+const read = ({ kind, bytes, companyId, currency, timeZone, settings }, onProgress) => {
+  const { text, encoding } = decode(Buffer.from(bytes), timeZone, settings.encoding);
   const { records, headingOf, ignored } = readTable(text, COLUMNS[kind]);
   const isCodePageAssumed = !settings.encoding && !encoding.startsWith('utf');
   const readCells = cellReader(records, { ...settings, currency, isCodePageAssumed });

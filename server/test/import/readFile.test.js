@@ -9,8 +9,11 @@ import { readFile } from '../../src/import/readFile.js';
 
 const companyId = randomUUID();
 
-const read = (kind, content, settings = {}) =>
-  readFile({ kind, bytes: Buffer.from(content), companyId, currency: 'EUR', settings }, () => {});
+const read = (kind, content, { timeZone = 'Europe/Madrid', ...settings } = {}) =>
+  readFile(
+    { kind, bytes: Buffer.from(content), companyId, currency: 'EUR', timeZone, settings },
+    () => {},
+  );
 
 const valuesOf = (...args) => {
   const { entries, summary } = read(...args);
@@ -79,6 +82,25 @@ test('a Cyrillic Windows file is read, a Polish, Mac or DOS one is asked about, 
 
   assert.equal(read('services', 'name,price\nFlush,1').summary.encoding, 'utf-8');
 });
+
+const NAMES_AT_HOME = [
+  ['Europe/Prague', 'windows-1250', ['Jiří Dvořák', 'Věra Černá', 'Zdeněk Růžička']],
+  ['Europe/Warsaw', 'windows-1250', ['Paweł Dąbrowski', 'Łucja Wiśniewska']],
+  ['Europe/Budapest', 'windows-1250', ['Szőke Győző', 'Szűcs Erzsébet']],
+  ['Europe/Istanbul', 'windows-1254', ['Ayşe Yılmaz', 'Çağrı Doğan', 'İsmail Şahin']],
+  ['Europe/Riga', 'windows-1257', ['Jānis Bērziņš', 'Līga Kalniņa']],
+  ['Europe/Madrid', 'windows-1252', ['Íñigo Muñoz', 'Ángel Peña de Aýna', 'Pavel Novotný']],
+];
+
+for (const [timeZone, encoding, names] of NAMES_AT_HOME) {
+  test(`a company in ${timeZone} gets the letters of a ${encoding} file`, () => {
+    const file = iconv.encode(`name;address\n${names.join(';1\n')};1`, encoding);
+    assert.deepEqual(
+      valuesOf('customers', file, { timeZone }).map(({ name }) => name),
+      names,
+    );
+  });
+}
 
 test('another code page is read when it is named', () => {
   const bytes = iconv.encode('name,price\nŁucja Čović,1\n', 'windows-1250');

@@ -4,17 +4,26 @@ import Select from '../../../../components/molecules/Select';
 
 const has = (preview, ending) => preview.errors.some(({ code }) => code.endsWith(ending));
 
+const isAssumed = ({ encoding }) => Boolean(encoding) && !encoding.startsWith('utf');
+
 // A choice is offered only where the file leaves the matter open. An encoding that is not Unicode
 // is a guess, which the sample rows let the user check.
 const IS_OPEN = {
   decimal_mark: (preview) => has(preview, 'ambiguous_number'),
   date_order: (preview) => has(preview, 'ambiguous_date'),
-  encoding: (preview) =>
-    has(preview, '_encoding') || (preview.encoding && !preview.encoding.startsWith('utf')),
+  encoding: (preview) => has(preview, '_encoding') || isAssumed(preview),
 };
 
 const ReadingChoices = ({ preview, readAs, onChange }) => {
   const { t } = useTranslation();
+  const hints = {
+    encoding:
+      !readAs.encoding && isAssumed(preview)
+        ? t('settings.import.encoding.assumed', {
+            name: t(`settings.import.encoding.${preview.encoding}`),
+          })
+        : undefined,
+  };
   return Object.entries(READING_CHOICES)
     .filter(([name]) => readAs[name] || IS_OPEN[name](preview))
     .map(([name, values]) => (
@@ -22,6 +31,7 @@ const ReadingChoices = ({ preview, readAs, onChange }) => {
         key={name}
         label={t(`settings.import.${name}.label`)}
         placeholder={t('settings.import.automatic')}
+        hint={hints[name]}
         value={readAs[name]}
         options={values.map((value) => ({ value, label: t(`settings.import.${name}.${value}`) }))}
         onChange={(value) => onChange(name, value)}
