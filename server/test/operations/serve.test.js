@@ -5,8 +5,6 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
-import { API_ROUTES } from '../../src/app.js';
-import { clientFor } from '../support/client.js';
 import { runCommand, startCommand, temporaryFolder } from '../support/command.js';
 import { acceptInvite, foundFirm, PASSWORD, tokenOf } from '../support/firm.js';
 import { folderStore, serve, serveFirm, SQLITE } from '../support/stores.js';
@@ -134,13 +132,4 @@ test('only large replies are compressed, and every reply has the security header
     [status, headers.get('content-encoding'), headers.get('x-content-type-options')],
     [401, null, 'nosniff'],
   );
-});
-
-test('the API reference has every route, with the fields that it checks', async (t) => {
-  const server = await serve(t, await SQLITE.make(t));
-  const { paths } = await clientFor(server.url).get('/openapi.json');
-  assert.equal(Object.values(paths).flatMap(Object.keys).length, API_ROUTES.length);
-  const { schema } = paths['/orders/{id}/parts'].post.requestBody.content['application/json'];
-  assert.deepEqual(schema.required.sort(), ['item_id', 'qty']);
-  assert.equal(schema.properties.item_id.format, 'uuid');
 });

@@ -1,5 +1,8 @@
 import { PROBLEMS } from '../../../domain/problems.js';
 import { RELEASE } from '../release.js';
+import { RECORDS } from './records.js';
+import { KEPT_ASIDE_REPLIES, REPLIES } from './replies.js';
+import { freeForm, ID, oneOf, record } from './shapes.js';
 
 const WHO = {
   public: 'Needs no sign-in.',
@@ -9,18 +12,15 @@ const WHO = {
   stock: 'For managers, technicians, and providers with an open order that allows parts.',
 };
 
-const ERROR = {
-  type: 'object',
-  required: ['code', 'message'],
-  properties: {
-    code: { type: 'string', enum: Object.keys(PROBLEMS) },
-    message: { type: 'string' },
-    params: { type: 'object', description: 'The values that the message names' },
-    fields: { type: 'object', description: 'For each field at fault, its `code` and `message`' },
+const ERROR = record(
+  { text: 'message' },
+  {
+    code: oneOf(Object.keys(PROBLEMS)),
+    '[params]': freeForm('The values that the message names'),
+    '[fields]': freeForm('For each field at fault, its `code` and `message`'),
   },
-};
+);
 
-const UUID = { type: 'string', format: 'uuid' };
 const BYTES = { type: 'string', format: 'binary' };
 
 const fieldsOf = (schema) =>
@@ -49,6 +49,21 @@ const requestBodyOf = ({ body, consumes }) => {
   return { required: 'required' in schema, content: contentOf('application/json', schema) };
 };
 
+const json = (description, schema) => ({
+  description,
+  content: contentOf('application/json', schema),
+});
+
+const responsesOf = ({ route, status = 200, produces }) => ({
+  [status]: produces
+    ? { description: 'Success', content: contentOf(produces, BYTES) }
+    : json('Success', REPLIES[route]),
+  ...(route in KEPT_ASIDE_REPLIES && {
+    202: json('A queued write found its order closed', KEPT_ASIDE_REPLIES[route]),
+  }),
+  default: { $ref: '#/components/responses/Refusal' },
+});
+
 const operationOf = (route, path) => ({
   tags: [path.split('/')[1]],
   summary: route.summary,
@@ -59,23 +74,15 @@ const operationOf = (route, path) => ({
       name,
       in: 'path',
       required: true,
-      schema: UUID,
+      schema: ID,
     })),
     ...fieldsOf(route.query).map((field) => ({ ...field, in: 'query', explode: false })),
   ],
   requestBody: requestBodyOf(route),
-  responses: {
-    [route.status ?? 200]: {
-      description: 'Success',
-      content: route.produces
-        ? contentOf(route.produces, BYTES)
-        : contentOf('application/json', { type: 'object' }),
-    },
-    default: { $ref: '#/components/responses/Refusal' },
-  },
+  responses: responsesOf(route),
 });
 
-/** The API reference, made from the very schemas that check each route's input. */
+/** The API reference. Its inputs are the very schemas that check them. */
 export const openApiDocument = (routes, publicUrl) => {
   const paths = {};
   for (const route of routes) {
@@ -90,12 +97,8 @@ export const openApiDocument = (routes, publicUrl) => {
     paths,
     components: {
       securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
-      responses: {
-        Refusal: {
-          description: 'Refused or failed',
-          content: contentOf('application/json', ERROR),
-        },
-      },
+      schemas: RECORDS,
+      responses: { Refusal: json('Refused or failed', ERROR) },
     },
   };
 };
