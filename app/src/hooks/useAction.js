@@ -15,11 +15,11 @@ import { attempt, Problem } from '../utils/Problem';
 const useAction = (requestFor) => {
   const dispatch = useDispatch();
   const retryId = useRef(null);
-  const [progress, setProgress] = useState({ running: false, error: null });
+  const [running, setRunning] = useState(false);
 
   const submit = async (input) => {
     retryId.current ??= newId();
-    setProgress({ running: true, error: null });
+    setRunning(true);
     const result = await attempt(dispatch(send(requestFor(input, retryId.current))));
     // An earlier try did arrive, and the form has been edited since.
     const wasSavedBefore = result.error?.code === 'id_in_use';
@@ -29,7 +29,7 @@ const useAction = (requestFor) => {
       dispatch(dataChanged());
       dispatch(syncSoon());
     }
-    setProgress({ running: false, error: error ?? null });
+    setRunning(false);
     if (error) throw error;
     return result.data;
   };
@@ -40,7 +40,7 @@ const useAction = (requestFor) => {
     return result;
   };
 
-  return { ...progress, submit, run };
+  return { running, submit, run };
 };
 
 export default useAction;

@@ -3,8 +3,8 @@ import theme from '../../themes/theme';
 import Text from './Text';
 
 /** A label above an input, and its error or hint below. */
-const Field = ({ label, error, hint, style, children }) => (
-  <View style={[styles.field, style]}>
+const Field = ({ label, error, hint, children }) => (
+  <View style={styles.field}>
     {Boolean(label) && (
       <Text variant="small" bold>
         {label}

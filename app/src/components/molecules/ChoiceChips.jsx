@@ -7,8 +7,8 @@ import Text from '../atoms/Text';
 import Touchable from '../atoms/Touchable';
 
 /** One choice among a few, all in sight. Each option is `{ value, label, icon? }`. */
-const ChoiceChips = ({ label, hideLabel, value, options, onChange, error, hint, style }) => (
-  <Field label={!hideLabel && label} error={error} hint={hint} style={style}>
+const ChoiceChips = ({ label, hideLabel, value, options, onChange, error, hint }) => (
+  <Field label={!hideLabel && label} error={error} hint={hint}>
     <View role="radiogroup" aria-label={label} style={layoutStyles.wrap}>
       {options.map((option) => {
         const isChosen = option.value === value;

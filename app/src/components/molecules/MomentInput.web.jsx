@@ -6,8 +6,8 @@ import Field from '../atoms/Field';
 const RANGES = { date: { min: LIMITS.firstDate, max: LIMITS.lastDate } };
 
 /** The browser's own input for a `YYYY-MM-DD` date or an `HH:MM` time. */
-const MomentInput = ({ mode, label, value, onChange, error, hint, style }) => (
-  <Field label={label} error={error} hint={hint} style={style}>
+const MomentInput = ({ mode, label, value, onChange, error, hint }) => (
+  <Field label={label} error={error} hint={hint}>
     {createElement('input', {
       type: mode,
       'aria-label': label,

@@ -12,8 +12,8 @@ const ICONS = {
   danger: 'alert-circle',
 };
 
-const Notice = ({ kind = 'info', icon = ICONS[kind], text, action, style, children }) => (
-  <View style={[styles.notice, { backgroundColor: theme.colors[`${kind}Tint`] }, style]}>
+const Notice = ({ kind = 'info', icon = ICONS[kind], text, action, children }) => (
+  <View style={[styles.notice, { backgroundColor: theme.colors[`${kind}Tint`] }]}>
     <View style={[layoutStyles.row, styles.message]}>
       <Icon name={icon} size={20} color={kind} />
       <View style={layoutStyles.fill}>

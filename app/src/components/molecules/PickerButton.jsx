@@ -20,12 +20,11 @@ const PickerButton = ({
   hint,
   onPress,
   onClear,
-  style,
 }) => {
   const { t } = useTranslation();
   const shown = text || (placeholder ?? t('common.choose'));
   return (
-    <Field label={label} error={error} hint={hint} style={style}>
+    <Field label={label} error={error} hint={hint}>
       <View style={layoutStyles.row}>
         <Touchable
           label={[`${label}: ${shown}`, detail].filter(Boolean).join(' ')}

@@ -6,8 +6,8 @@ import IconButton from '../atoms/IconButton';
 import Text from '../atoms/Text';
 
 /** A white card under a navy title band. `flush` drops the padding, for rows that bring their own. */
-const Section = ({ title, icon, action, flush, style, children }) => (
-  <View style={[layoutStyles.card, style]}>
+const Section = ({ title, icon, action, flush, children }) => (
+  <View style={layoutStyles.card}>
     <View style={styles.band}>
       {icon && <Icon name={icon} size={20} color="onDark" />}
       <Text role="heading" aria-level={2} bold color="onDark" style={styles.title}>

@@ -9,7 +9,7 @@ import Icon from '../atoms/Icon';
 const Arrow = () => <Icon name="menu-down" color="muted" />;
 
 /** With a `placeholder`, choosing nothing stays possible and gives `''`. */
-const Select = ({ label, value, options, onChange, placeholder, error, hint, disabled, style }) => {
+const Select = ({ label, value, options, onChange, placeholder, error, hint }) => {
   const { t } = useTranslation();
   const chosen = options.find((option) => option.value === value);
   const blank = (placeholder || !chosen) && { label: placeholder ?? t('common.choose'), value: '' };
@@ -22,17 +22,15 @@ const Select = ({ label, value, options, onChange, placeholder, error, hint, dis
     fieldStyles.text,
     styles.input,
     Boolean(error) && fieldStyles.invalid,
-    disabled && styles.disabled,
   ]);
   return (
-    <Field label={label} error={error} hint={hint} style={style}>
+    <Field label={label} error={error} hint={hint}>
       <PickerSelect
         items={items}
         value={shown.value}
         // The library also calls this when its props change, with the value that it was just given.
         onValueChange={(picked) => picked !== shown.value && onChange(picked)}
         placeholder={{}}
-        disabled={disabled}
         doneText={t('common.done')}
         useNativeAndroidPickerStyle={false}
         fixAndroidTouchableBug
@@ -53,7 +51,6 @@ const Select = ({ label, value, options, onChange, placeholder, error, hint, dis
 
 const styles = StyleSheet.create({
   input: { width: '100%', paddingRight: theme.touch - theme.space.sm },
-  disabled: { color: theme.colors.muted, backgroundColor: theme.colors.background },
   untouchable: { pointerEvents: 'none' },
   arrow: {
     top: 0,

@@ -5,12 +5,11 @@ import Text from '../atoms/Text';
 import Touchable from '../atoms/Touchable';
 
 /** The whole row is the switch, since the drawn one is too small for a gloved thumb. */
-const SwitchRow = ({ label, hint, error, value, onChange, disabled }) => (
+const SwitchRow = ({ label, hint, error, value, onChange }) => (
   <Touchable
     role="switch"
     label={label}
     aria-checked={Boolean(value)}
-    disabled={disabled}
     onPress={() => onChange(!value)}
     style={layoutStyles.row}
   >

@@ -8,11 +8,11 @@ import Field from '../atoms/Field';
 import IconButton from '../atoms/IconButton';
 import Text from '../atoms/Text';
 
-const TextInput = ({ label, error, hint, suffix, secureTextEntry, multiline, style, ...props }) => {
+const TextInput = ({ label, error, hint, suffix, secureTextEntry, multiline, ...props }) => {
   const { t } = useTranslation();
   const [isRevealed, setRevealed] = useState(false);
   return (
-    <Field label={label} error={error} hint={hint} style={style}>
+    <Field label={label} error={error} hint={hint}>
       <View style={layoutStyles.row}>
         <View style={layoutStyles.fill}>
           <PaperInput

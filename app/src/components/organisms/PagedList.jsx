@@ -22,7 +22,7 @@ const Cell = ({ index, onLayout, ...props }) => {
  * `{ items, loading, error, refresh?, loadMore? }`, and `empty` holds the props of an EmptyState.
  * With `asCard`, the rows form one card in a window too wide for them to reach its edges.
  */
-const PagedList = ({ list, renderItem, empty, header, footer, wide, asCard, ...props }) => {
+const PagedList = ({ list, renderItem, empty, header, wide, asCard, ...props }) => {
   const { items = [], refresh, loadMore } = list;
   const column = [layoutStyles.column, wide && layoutStyles.desk];
   const pull = usePullToRefresh(refresh);
@@ -46,7 +46,7 @@ const PagedList = ({ list, renderItem, empty, header, footer, wide, asCard, ...p
         )}
         ListHeaderComponent={header && <View style={column}>{header}</View>}
         ListEmptyComponent={<ListPlaceholder list={list} empty={empty} />}
-        ListFooterComponent={<View style={[column, styles.end]}>{footer}</View>}
+        ListFooterComponent={<View style={styles.end} />}
         onEndReached={loadMore && (() => loadMore())}
         onEndReachedThreshold={1}
         {...pull}

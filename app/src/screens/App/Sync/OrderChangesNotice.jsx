@@ -8,7 +8,7 @@ import { changeText } from './syncWords';
 const LINES_PER_CHANGE = 3;
 
 /** Tells a technician what somebody else changed in an order, until they have seen it. */
-const OrderChangesNotice = ({ orderId, style }) => {
+const OrderChangesNotice = ({ orderId }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { notices, dismiss } = useOfficeChanges();
@@ -16,7 +16,6 @@ const OrderChangesNotice = ({ orderId, style }) => {
   if (!notice) return null;
   return (
     <Notice
-      style={style}
       text={t(notice.isGone ? 'sync.orderGone' : 'sync.orderChanged', { number: notice.number })}
       action={{ label: t('sync.gotIt'), onPress: () => dismiss(orderId) }}
     >
