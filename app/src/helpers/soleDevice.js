@@ -1,9 +1,7 @@
-import { deviceSearchText, matchesSearch, searchWords } from '../../../domain/search.js';
+import { deviceSearchText } from '../../../domain/search.js';
+import { matching } from './matching';
 
-export const devicesMatching = (devices, query) => {
-  const words = searchWords(query);
-  return devices.filter((device) => matchesSearch(deviceSearchText(device), words));
-};
+export const devicesMatching = (devices, query) => matching(devices, query, deviceSearchText);
 
 /** The device that needs no choosing: the customer's only one, or the only one that a search found. */
 export const soleDevice = (customer, query = '') => {

@@ -6,7 +6,8 @@ const FIELD_VALUES = {
   assignee: (value, { t }) => value ?? t('common.unassigned'),
 };
 
-const changeText = ([field, { from, to }], words) => {
+/** One changed field of an order, given as an entry of an event's `details`. */
+export const changeText = ([field, { from, to }], words) => {
   const { t } = words;
   if (typeof to === 'boolean') return t(`work.timeline.fields.${field}_${to ? 'on' : 'off'}`);
   const show = (value) => FIELD_VALUES[field]?.(value, words) ?? value;

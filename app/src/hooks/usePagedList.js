@@ -2,11 +2,13 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useReducer, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { queries, selectLastAnswer } from '../store/cache/queries';
-import { isTransient } from '../utils/Problem';
+import { queryState } from './queryState';
 import useKeptFresh from './useKeptFresh';
 
 // A refresh reloads every page, so the further a list is scrolled, the longer it rests between two.
 const REST_PER_PAGE_MS = 500;
+
+const NO_ROWS = [];
 
 /** A list that loads page by page. Offline, it is the first page as it was last received. */
 const usePagedList = (request) => {
@@ -27,21 +29,13 @@ const usePagedList = (request) => {
 
   // While a search loads, the rows of the one before it stay, so the list does not blink.
   const loaded = request?.params.q && query.isFetching ? query.data : query.currentData;
-  const isRefused = Boolean(query.error) && !isTransient(query.error);
   const rows = useMemo(
-    () =>
-      isRefused ? undefined : (loaded?.pages.flatMap((page) => page.items) ?? lastPage?.items),
-    [isRefused, loaded, lastPage],
+    () => loaded?.pages.flatMap((page) => page.items) ?? lastPage?.items,
+    [loaded, lastPage],
   );
-  const error = isRefused || (query.isError && !rows) ? query.error : null;
+  const { data: items = NO_ROWS, ...state } = queryState(query, rows);
 
-  return {
-    items: useMemo(() => rows ?? [], [rows]),
-    loading: Boolean(request) && !rows && !error,
-    error,
-    refresh,
-    loadMore: wishForMore,
-  };
+  return { ...state, items, refresh, loadMore: wishForMore };
 };
 
 export default usePagedList;

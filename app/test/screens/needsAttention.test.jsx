@@ -57,7 +57,7 @@ test('the technician is told what the office changed, without doing anything', a
   await screen.findByText('Sample Bakery');
   await manager.patch(`/orders/${order.id}`, { priority: 'urgent' });
   await tap(/1 of your orders has changed/);
-  await screen.findByText('Priority: Urgent (was Normal)');
+  await screen.findByText('Priority changed from Normal to Urgent');
   await tap('Got it');
   await screen.findByText('Nothing is waiting');
 });
@@ -102,7 +102,7 @@ test('work on an order that was cancelled meanwhile is one entry, and one tap', 
   );
   await screen.findByText(`Order ${number} was cancelled meanwhile`);
   expect(screen.getByText('Sample Bakery · Called off')).toBeOnTheScreen();
-  expect(listedUnder(/^Kept in its timeline/)).toEqual(['Added: Burner gasket, 1 pcs']);
+  expect(listedUnder(/^Kept in its timeline/)).toEqual(['Added: Burner gasket, 1\u00a0pcs']);
   expect(listedUnder(/^Not recorded/)).toEqual(NOT_RECORDED);
 
   await tap('Got it');

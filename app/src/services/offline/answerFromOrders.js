@@ -1,10 +1,6 @@
 import { isOpen } from '../../../../domain/orderStatus.js';
-import {
-  customerSearchText,
-  matchesSearch,
-  orderSearchText,
-  searchWords,
-} from '../../../../domain/search.js';
+import { customerSearchText, orderSearchText } from '../../../../domain/search.js';
+import { matching } from '../../helpers/matching';
 
 // The order field that each filter of the Orders list compares.
 const ORDER_FILTERS = {
@@ -28,27 +24,21 @@ const customersOf = (orders) =>
 // An empty page would claim that there is nothing, when the device merely does not know.
 const pageOf = (items) => (items.length ? { items, next_cursor: null } : undefined);
 
-const orderPage = (orders, { q = '', limit, ...filters }) => {
-  const words = searchWords(q);
-  const isListed = (order) =>
-    matchesSearch(orderSearchText(order), words) &&
-    Object.entries(filters).every(([name, value]) => order[ORDER_FILTERS[name]] === value);
-  return pageOf(
-    orders.filter(isListed).sort((one, other) => other.created_at.localeCompare(one.created_at)),
+const orderPage = (orders, { q = '', limit, ...filters }) =>
+  pageOf(
+    matching(orders, q, orderSearchText)
+      .filter((order) =>
+        Object.entries(filters).every(([name, value]) => order[ORDER_FILTERS[name]] === value),
+      )
+      .sort((one, other) => other.created_at.localeCompare(one.created_at)),
   );
-};
 
-const customerPage = (orders, { q = '', active }) => {
-  const words = searchWords(q);
-  const isListed = (customer) =>
-    (active === undefined || customer.active === active) &&
-    matchesSearch(customerSearchText(customer, customer.devices), words);
-  return pageOf(
-    customersOf(orders)
-      .filter(isListed)
+const customerPage = (orders, { q = '', active }) =>
+  pageOf(
+    matching(customersOf(orders), q, (customer) => customerSearchText(customer, customer.devices))
+      .filter((customer) => active === undefined || customer.active === active)
       .sort((one, other) => one.name.localeCompare(other.name)),
   );
-};
 
 const deviceDetail = (orders, id) => {
   const [order, ...others] = orders.filter((each) => each.device_id === id);

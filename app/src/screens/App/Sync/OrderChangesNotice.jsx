@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import Text from '../../../components/atoms/Text';
 import Notice from '../../../components/molecules/Notice';
 import { useFormat } from '../../../context/formatContext';
+import { changeText } from '../../../helpers/timelineText';
 import useOfficeChanges from '../../../hooks/useOfficeChanges';
-import { changeText } from './syncWords';
 
 const LINES_PER_CHANGE = 3;
 
@@ -21,7 +21,7 @@ const OrderChangesNotice = ({ orderId }) => {
     >
       {Object.entries(notice.changes).map(([field, change]) => (
         <Text key={field} variant="small" bold numberOfLines={LINES_PER_CHANGE}>
-          {changeText(field, change, t, format)}
+          {changeText([field, change], { t, format })}
         </Text>
       ))}
     </Notice>
