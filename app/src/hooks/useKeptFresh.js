@@ -21,11 +21,12 @@ const useKeptFresh = ({ refetch, isFetching, isUninitialized }, restMs = 0) => {
   useEffect(() => {
     if (changeCount === null) restsUntil.current = 0;
     if (changeCount === null || changeCount === seenCount.current || isFetching) return undefined;
+    const wait = Math.max(0, restsUntil.current - Date.now());
     const timer = setTimeout(() => {
       seenCount.current = changeCount;
       restsUntil.current = Date.now() + restMs;
       refresh();
-    }, restsUntil.current - Date.now());
+    }, wait);
     return () => clearTimeout(timer);
   }, [changeCount, isFetching, restMs, refresh]);
 
