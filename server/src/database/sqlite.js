@@ -12,8 +12,8 @@ const CACHED_STATEMENTS = 500;
 const PAGE_CACHE_KIB = 4096;
 // Most commits touch the same few pages, so rarer checkpoints copy fewer in all.
 const CHECKPOINT_PAGES = 4000;
-// Long enough for another process's ordinary write, and too short to be felt.
-const BLOCKING_WAIT_MS = 5;
+// SQLite's own wait for a lock stops the server, so the driver does the rest of the waiting.
+const BLOCKING_WAIT_MS = 1;
 
 class Adapter extends SqliteAdapter {
   // Kysely would otherwise leave a failed migration half applied.

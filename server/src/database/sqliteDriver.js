@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { CompiledQuery, SelectQueryNode, SqliteDriver } from 'kysely';
 
 export const LOCK_WAIT_MS = 30_000;
-const LOCK_RETRY_MS = 10;
+const LOCK_RETRY_MS = 2;
 
 /** Waits for another process's write between tries, where SQLite's own wait would stop the server. */
 const whenUnlocked = (connection, compiled, start) =>

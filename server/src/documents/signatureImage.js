@@ -1,38 +1,34 @@
-import { PNG } from 'pngjs';
-import sharp from 'sharp';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { imageDimensionsFromData } from 'image-dimensions';
 import { findSignatureInk } from '../../../domain/ink.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { Problem } from '../problem.js';
+import { decodePng, encodeGreyPng } from './png.js';
 
-// Left alone, sharp would also read SVG, TIFF and more, and keep recent images in memory.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadPngBuffer'] });
-sharp.cache(false);
+/** Goes by the header alone, so that no other format and no huge image reaches the decoder. */
+const checkedSize = (bytes) => {
+  const size = imageDimensionsFromData(bytes);
+  if (size?.type !== 'png') throw new Problem('signature_unreadable');
+  if (size.width * size.height <= LIMITS.signaturePixels) return size;
+  throw new Problem('too_large', { limit: `${LIMITS.signaturePixels / 1e6} megapixels` });
+};
 
-const decode = async (bytes) => {
+const decode = (bytes, size) => {
   try {
-    return await sharp(bytes, { limitInputPixels: LIMITS.signaturePixels, ignoreIcc: true })
-      .ensureAlpha()
-      .raw()
-      .toBuffer({ resolveWithObject: true });
-  } catch (error) {
-    throw error.message.includes('pixel limit')
-      ? new Problem('too_large', { limit: `${LIMITS.signaturePixels / 1e6} megapixels` })
-      : new Problem('signature_unreadable');
+    return decodePng(bytes, size);
+  } catch {
+    throw new Problem('signature_unreadable');
   }
 };
 
-// pngjs packs so small an image sooner than sharp's threads can be woken.
-const PLAIN_GREY = { colorType: 0, inputColorType: 0, inputHasAlpha: false, filterType: 0 };
-
-const extractInk = async (bytes) => {
-  const { data, info } = await decode(bytes);
-  const ink = findSignatureInk(data, info);
+const extractInk = (bytes) => {
+  const size = checkedSize(bytes);
+  const ink = findSignatureInk(decode(bytes, size), size);
   if (!ink) throw new Problem('signature_blank');
-  return PNG.sync.write(ink, PLAIN_GREY);
+  return encodeGreyPng(ink);
 };
 
-// Images take turns, since a decoded one is up to 16 MB and several at once are no quicker.
+// Images take turns: between two, other requests run and the decoder's memory can be given back.
 let previous = Promise.resolve();
 
 /**
@@ -41,6 +37,6 @@ let previous = Promise.resolve();
  */
 export const readSignature = (bytes) => {
   const reading = previous.then(() => extractInk(bytes));
-  previous = reading.catch(() => {});
+  previous = reading.catch(() => {}).then(() => letOthersRun());
   return reading;
 };
