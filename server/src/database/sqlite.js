@@ -2,6 +2,7 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { SqliteAdapter, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { OperatorError } from '../operatorError.js';
 import { LOCK_WAIT_MS, TwoLaneDriver } from './sqliteDriver.js';
 
@@ -46,17 +47,14 @@ const withQuickRows = (statement) => {
 
 /** Kysely prepares every query anew, which costs as much as running it. */
 const withStatementCache = (database) => {
-  const statements = new Map();
+  const memoMethod = (sql) => withQuickRows(database.prepare(sql));
+  const statements = new LRUCache({ max: CACHED_STATEMENTS, memoMethod });
   return {
     get inTransaction() {
       return database.inTransaction;
     },
     close: () => database.close(),
-    prepare: (sql) => {
-      if (statements.size > CACHED_STATEMENTS) statements.clear();
-      if (!statements.has(sql)) statements.set(sql, withQuickRows(database.prepare(sql)));
-      return statements.get(sql);
-    },
+    prepare: (sql) => statements.memo(sql),
   };
 };
 

@@ -11,6 +11,23 @@ const heightOf = (lines) => lines.reduce((height, { style }) => height + style.l
 /** The height of columns that stand side by side. */
 export const tallest = (columns) => Math.max(...columns.map(({ lines }) => heightOf(lines)));
 
+/** pdfkit measures a line twice as it writes it, and the layout has done so before. */
+class MeasuredDocument extends PDFDocument {
+  #widthsByStyle = new Map();
+  #widths;
+
+  use(font, style) {
+    if (!this.#widthsByStyle.has(style)) this.#widthsByStyle.set(style, new Map());
+    this.#widths = this.#widthsByStyle.get(style);
+    return this.font(font, style.size);
+  }
+
+  widthOfString(text) {
+    if (!this.#widths.has(text)) this.#widths.set(text, super.widthOfString(text));
+    return this.#widths.get(text);
+  }
+}
+
 /** A PDF that is written from the top down. `y` is where the next thing goes. */
 export class Sheet {
   #document;
@@ -22,7 +39,7 @@ export class Sheet {
 
   constructor({ typeface, title, author, language, createdAt }) {
     this.#typeface = typeface;
-    this.#document = new PDFDocument({
+    this.#document = new MeasuredDocument({
       size: [PAGE.width, PAGE.height],
       margin: 0,
       font: typeface.regular,
@@ -32,8 +49,8 @@ export class Sheet {
     });
   }
 
-  #use({ font, size }) {
-    return this.#document.font(this.#typeface[font], size);
+  #use(style) {
+    return this.#document.use(this.#typeface[style.font], style);
   }
 
   #paint(colour) {

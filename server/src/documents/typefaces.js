@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { openSync } from 'fontkit';
+import { LRUCache } from 'lru-cache';
 import { firstUnprintable } from '../../../domain/printable.js';
 
 // Windows-1252, which is all that PDF's built-in fonts can be asked for.
@@ -12,7 +13,23 @@ const HELVETICA = {
 };
 
 const { resolve } = createRequire(import.meta.url);
-const open = (name) => openSync(resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
+
+const SHAPED_WORDS = 1000;
+
+/** Shaping is most of the cost of an embedded font, and documents share most of their words. */
+const withShapedWordsKept = (font) => {
+  const shape = font.layout.bind(font);
+  const runs = new LRUCache({ max: SHAPED_WORDS, memoMethod: (word) => shape(word) });
+  font.layout = (word) => {
+    const run = runs.memo(word);
+    // pdfkit scales the positions in place.
+    const positions = run.positions.map((position) => ({ ...position }));
+    return Object.create(run, { positions: { value: positions } });
+  };
+  return font;
+};
+
+const open = (name) => withShapedWordsKept(openSync(resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`)));
 
 let dejaVu;
 const openDejaVu = () => ({
