@@ -9,6 +9,7 @@ import { assertActive, findVisible } from '../access/visibility.js';
 import { reserveStock } from '../catalog/movements.js';
 import { wasRecentPrice } from '../catalog/prices.js';
 import { COUNT } from '../database/aggregates.js';
+import { toRow } from '../database/columns.js';
 import { prepared } from '../database/prepared.js';
 import { once } from '../database/retries.js';
 import { insert, update } from '../database/writes.js';
@@ -102,6 +103,14 @@ const selectLine = prepared(({ db }, { orderId, kind, id }) =>
 
 const findLine = async (tx, orderId, kind, id) => (await selectLine(tx, { orderId, kind, id }))[0];
 
+const updateLine = ({ db }, { order_id, id }, values) =>
+  db
+    .updateTable('order_lines')
+    .set(toRow(values))
+    .where('order_id', '=', order_id)
+    .where('id', '=', id)
+    .execute();
+
 const presentCorrected = (line) => ({ ...presentLine(line), cancelled: line.cancelled });
 
 export const getLine = async (context, { orderId, kind, lineId }) => {
@@ -119,29 +128,35 @@ const findEvent = (tx, orderId, id) =>
     .where('order_id', '=', orderId)
     .executeTakeFirst();
 
-export const addLine = async (tx, orderId, kind, input) => {
-  const lineId = await once(tx, [kind, orderId], input, async (id) => {
-    const order = await findWritableOrder(tx, orderId, input);
-    assertMayDraw(tx, order, kind);
-    const source = await sourceOf(tx, kind, input);
-    const olderPrice = await olderPriceShown(tx, kind, source, input);
-    const { name, sku, unit } = source;
-    const qty = input[LINE_FIELDS[kind].quantity];
-    const price = olderPrice ?? source.price;
-    const line = { id, kind, source_id: source.id, name, sku, unit, qty, unit_price: price };
-    if (!isOpen(order)) return keepAside(tx, order, 'line_added', line, id);
-    await assertRoomForLine(tx, orderId);
-    const event = { id, kind: 'line_added', price, ...(olderPrice && { older_price: true }) };
-    await applyToOrder(tx, order, line, [0, qty], event);
-    await insert(tx, 'order_lines', {
-      ...line,
-      order_id: orderId,
-      position: tx.company.revision,
-      amount: lineAmount(qty, price),
-      created_by: tx.user.id,
-    });
+/** Gives the stored line, or nothing if it was kept aside. */
+const insertLine = async (tx, orderId, kind, input, id) => {
+  const order = await findWritableOrder(tx, orderId, input);
+  assertMayDraw(tx, order, kind);
+  const source = await sourceOf(tx, kind, input);
+  const olderPrice = await olderPriceShown(tx, kind, source, input);
+  const { name, sku, unit } = source;
+  const qty = input[LINE_FIELDS[kind].quantity];
+  const price = olderPrice ?? source.price;
+  const line = { id, kind, source_id: source.id, name, sku, unit, qty, unit_price: price };
+  if (!isOpen(order)) return keepAside(tx, order, 'line_added', line, id);
+  await assertRoomForLine(tx, orderId);
+  const event = { id, kind: 'line_added', price, ...(olderPrice && { older_price: true }) };
+  await applyToOrder(tx, order, line, [0, qty], event);
+  const row = { ...line, order_id: orderId, amount: lineAmount(qty, price) };
+  await insert(tx, 'order_lines', {
+    ...row,
+    position: tx.company.revision,
+    created_by: tx.user.id,
   });
-  const line = await findLine(tx, orderId, kind, lineId);
+  return row;
+};
+
+export const addLine = async (tx, orderId, kind, input) => {
+  let line;
+  const lineId = await once(tx, [kind, orderId], input, async (id) => {
+    line = await insertLine(tx, orderId, kind, input, id);
+  });
+  line ??= await findLine(tx, orderId, kind, lineId);
   return line ? presentLine(line) : KEPT_ASIDE;
 };
 
@@ -176,12 +191,12 @@ export const changeLine = (tx, target, input) =>
     if (qty === line.qty) return;
     if (Big(qty).gt(line.qty)) assertMayDraw(tx, order, line.kind);
     await applyToOrder(tx, order, { ...line, qty }, [line.qty, qty], { ...event, from: line.qty });
-    await update(tx, 'order_lines', line.id, { qty, amount: lineAmount(qty, line.unit_price) });
+    await updateLine(tx, line, { qty, amount: lineAmount(qty, line.unit_price) });
   });
 
 export const cancelLine = (tx, target, input) =>
   correctLine(tx, target, 'line_cancelled', input, async (order, line, qty, event) => {
     if (line.cancelled) return;
     await applyToOrder(tx, order, line, [qty, 0], event);
-    await update(tx, 'order_lines', line.id, { cancelled: true });
+    await updateLine(tx, line, { cancelled: true });
   });

@@ -60,7 +60,12 @@ export const withRecordContent = async (context, row) => {
   const order = await withSignedContent(context, row);
   const assignee = order.assignee_id && (await rowById(context, 'users', order.assignee_id));
   return Object.assign(order, {
-    assignee: assignee && { id: assignee.id, name: assignee.name, role: assignee.role },
+    assignee: assignee && {
+      id: assignee.id,
+      name: assignee.name,
+      role: assignee.role,
+      active: assignee.active,
+    },
     warranty_status: warrantyStatus(order.device, order.order_date),
   });
 };

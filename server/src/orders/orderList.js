@@ -3,7 +3,7 @@ import { monthOf, monthPeriod } from '../../../domain/calendar.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { isDelayed, isOpen } from '../../../domain/orderStatus.js';
 import { totalsFromSubtotal } from '../../../domain/totals.js';
-import { visible } from '../access/visibility.js';
+import { companyRows, visible } from '../access/visibility.js';
 import { RUNNING_LOW } from '../catalog/stockItems.js';
 import { decodeCursor, filtered, pageOf, rowLimit, searched } from '../database/lists.js';
 import { prepared } from '../database/prepared.js';
@@ -11,13 +11,24 @@ import { searchCandidates } from '../database/searchIndex.js';
 
 export const OPEN = sql`orders.closed_at is null`;
 export const URGENT = sql`orders.priority = 'urgent'`;
-export const WAITING_FOR_MANAGER = sql`(hold_reason is not null or short_item is not null or late_lines = 1)`;
+
+/** The positions of the orders that cannot go on, or have news, until a manager acts. */
+export const waitingForManager = (context) => {
+  const positions = visible(context, 'orders').select('orders.position');
+  const deactivated = companyRows(context, 'users').select('id').where('active', '=', sql.lit(0));
+  // `|| ''` keeps the planner to the open orders, and off a former colleague's whole past.
+  return positions
+    .where(sql`(hold_reason is not null or short_item is not null or late_lines = 1)`)
+    .union(positions.where(OPEN).where(sql`assignee_id || '' in ${deactivated}`));
+};
 
 export const dueBefore = (today) => sql`orders.due_date < ${today}`;
 
 export const completedIn = ({ from, to }) => sql`orders.completed_on between ${from} and ${to}`;
 
-export const completedThisMonth = (today) => completedIn(monthPeriod(monthOf(today)));
+export const thisMonth = ({ today }) => monthPeriod(monthOf(today));
+
+const completedThisMonth = (context) => completedIn(thisMonth(context));
 
 const USES_LOW_STOCK = sql`exists (
   select 1 from order_lines join stock_items on stock_items.id = order_lines.source_id
@@ -27,20 +38,20 @@ const USES_LOW_STOCK = sql`exists (
 const VIEWS = {
   active: () => OPEN,
   urgent: () => sql`${OPEN} and ${URGENT}`,
-  delayed: (today) => sql`${OPEN} and ${dueBefore(today)}`,
+  delayed: ({ today }) => sql`${OPEN} and ${dueBefore(today)}`,
   completed: completedThisMonth,
   earnings: completedThisMonth,
   km: completedThisMonth,
   travel_cost: completedThisMonth,
   low_stock: () => sql`${OPEN} and ${USES_LOW_STOCK}`,
-  attention: () => WAITING_FOR_MANAGER,
+  attention: (context) => sql`orders.position in ${waitingForManager(context)}`,
 };
 
 const ROW_COLUMNS = sql.raw(`orders.id, orders.position, number, status, priority, description,
   due_date, orders.customer_id, device_id, assignee_id, is_warranty, subtotal, vat, total,
   completed_at, pdf_key, hold_reason, short_item, late_lines, received_at,
   customers.name as customer_name, customers.address, devices.type, devices.site_address,
-  users.name as assignee_name`);
+  users.name as assignee_name, users.active`);
 
 const orderRows = (context) =>
   visible(context, 'orders')
@@ -82,7 +93,7 @@ const presentRow = (context, row) => {
     received_at: row.received_at,
     customer: { name: row.customer_name, address: row.address },
     device: { type: row.type, site_address: row.site_address },
-    assignee: row.assignee_id && { name: row.assignee_name },
+    assignee: row.assignee_id && { name: row.assignee_name, active: row.active },
   };
 };
 
@@ -105,7 +116,7 @@ export const listOrders = async (context, query) => {
     ['due_date', '<=', lastDueDate],
     ['completed_on', '>=', query.completed_from],
     ['completed_on', '<=', query.completed_to],
-  ]).$if(Boolean(query.view), (all) => all.where(VIEWS[query.view](context.today)));
+  ]).$if(Boolean(query.view), (all) => all.where(VIEWS[query.view](context)));
   // A page is picked from indexes first, so that only its own orders are read and joined.
   const widen = (picked) => orderRows(context).where('orders.position', 'in', picked);
   const page = (among) =>

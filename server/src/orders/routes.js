@@ -50,7 +50,7 @@ export default [
     access: 'signed_in',
     summary: 'Lists orders, newest first. `from` and `to` go by the due date',
     query: orderQuery,
-    read: (context, { query }) => listOrders(context, query),
+    handle: (context, { query }) => listOrders(context, query),
   },
   {
     route: 'POST /orders',

@@ -51,7 +51,7 @@ const OrderRow = extended(
   {
     customer: record({ text: 'name address' }),
     device: record({ text: 'site_address' }, { type }),
-    'assignee?': record({ text: 'name' }),
+    'assignee?': record({ text: 'name', flag: 'active' }),
   },
   { work_note: 'In a device’s history only' },
 );
@@ -70,7 +70,7 @@ const Order = extended(
   {
     customer: named('Customer'),
     device: extended(Device, {}, { history: listOf(named('OrderRow')) }),
-    'assignee?': record({ id: 'id', text: 'name' }, { role }),
+    'assignee?': record({ id: 'id', text: 'name', flag: 'active' }, { role }),
     parts: listOf(named('PartLine')),
     services: listOf(named('ServiceLine')),
     travel: listOf(named('TravelLine')),

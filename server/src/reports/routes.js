@@ -13,7 +13,7 @@ export default [
   {
     route: 'GET /dashboard',
     summary: 'Open orders, this month’s figures, low stock and what waits for a manager',
-    read: dashboard,
+    handle: dashboard,
   },
   {
     route: 'GET /reports',

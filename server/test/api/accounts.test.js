@@ -137,6 +137,30 @@ test('deactivating lists open orders and shuts the person out until reactivated'
   assert.ok((await signIn(technician.email)).token);
 });
 
+test('a deactivated person’s open orders wait for the manager, each counted once', async () => {
+  const { manager, technician, startedOrder } = await newFirm();
+  const [held, started, cancelled] = [
+    await startedOrder(),
+    await startedOrder(),
+    await startedOrder(),
+  ];
+  await technician.post(`/orders/${held.id}/hold`, { reason: 'nobody_home' });
+  await manager.post(`/orders/${cancelled.id}/cancel`, { reason: 'Booked twice' });
+  await manager.patch(`/users/${technician.id}`, { active: false });
+
+  const { items } = await manager.get('/orders?view=attention');
+  assert.deepEqual(
+    items.map(({ id, assignee }) => [id, assignee.active]),
+    [
+      [started.id, false],
+      [held.id, false],
+    ],
+  );
+  assert.equal((await manager.get('/dashboard')).attention, 2);
+  await manager.patch(`/orders/${started.id}`, { assignee_id: manager.id });
+  assert.equal((await manager.get('/dashboard')).attention, 1);
+});
+
 test('a company keeps one manager who can sign in, even when two step down at once', async () => {
   const { manager, addPerson } = await newFirm();
   await manager.post('/users', newPerson({ role: 'manager' }));

@@ -5,6 +5,9 @@ import { describeTypicalData } from '../sqliteStatistics.js';
 
 const ID = 'id text primary key';
 const OWNED = `${ID}, company_id text not null references companies`;
+const OF_ORDER = `order_id text not null references orders, position bigint not null,
+  id text not null, company_id text not null references companies`;
+const IN_ORDER = 'primary key (order_id, position, id)';
 const SEARCHABLE = 'sort_name text not null, search_text text not null';
 const ACTIVE = 'active smallint not null default 1';
 const SYNCED = 'revision bigint not null';
@@ -53,13 +56,11 @@ const tables = (bytes) => ({
     travel_cost bigint, signature_key text, signed_digest text, signer_name text, digest text,
     pdf_key text references documents, search_text text not null, ${SYNCED},
     unique (company_id, position)`,
-  order_lines: `${OWNED}, order_id text not null references orders, position bigint not null,
-    kind text not null, source_id text, name text not null, sku text, unit text,
+  order_lines: `${OF_ORDER}, kind text not null, source_id text, name text not null, sku text, unit text,
     qty bigint not null, unit_price bigint not null, amount bigint not null,
-    cancelled smallint not null default 0, created_by text not null references users`,
-  order_events: `${OWNED}, order_id text not null references orders, position bigint not null,
-    at text not null, user_id text not null references users, kind text not null,
-    details text not null`,
+    cancelled smallint not null default 0, created_by text not null references users, ${IN_ORDER}`,
+  order_events: `${OF_ORDER}, at text not null, user_id text not null references users,
+    kind text not null, details text not null, ${IN_ORDER}`,
   handovers: `${OWNED}, order_id text not null references orders,
     user_id text not null references users, at text not null`,
   signatures: `${OWNED}, order_id text not null references orders, digest text not null,
@@ -100,8 +101,6 @@ const INDEXES = {
     where completed_on is not null`,
   orders_waiting: `orders (company_id, position)
     where hold_reason is not null or short_item is not null or late_lines = 1`,
-  lines_by_order: 'order_lines (order_id, position)',
-  events_by_order: 'order_events (order_id, position)',
   handovers_by_order: 'handovers (order_id)',
   movements_by_item: 'stock_movements (item_id, position)',
   time_entries_by_user: 'time_entries (user_id, date)',
@@ -129,13 +128,18 @@ const postgresSearchIndex = (table) =>
   `create index ${table}_search on ${table} using gin (search_text gin_trgm_ops)
     with (gin_pending_list_limit = 128)`;
 
+// Nearly every write adds to these. Kept in the order of its key, a row takes one page, not three.
+const KEYED_TABLES = ['retry_ids', 'order_lines', 'order_events'];
+
 const SQLITE = {
   bytes: 'blob',
+  layoutOf: (table) => (KEYED_TABLES.includes(table) ? 'without rowid' : ''),
   search: [...sqliteSearchIndex('orders', 'position'), ...sqliteSearchIndex('customers', 'rowid')],
 };
 
 const POSTGRES = {
   bytes: 'bytea',
+  layoutOf: () => '',
   search: [
     'create extension if not exists pg_trgm',
     ...['orders', 'customers'].map(postgresSearchIndex),
@@ -143,9 +147,11 @@ const POSTGRES = {
 };
 
 export const up = async (db, { isSqlite }) => {
-  const { bytes, search } = isSqlite ? SQLITE : POSTGRES;
+  const { bytes, layoutOf, search } = isSqlite ? SQLITE : POSTGRES;
   const statements = [
-    ...Object.entries(tables(bytes)).map(([name, columns]) => `create table ${name} (${columns})`),
+    ...Object.entries(tables(bytes)).map(
+      ([name, columns]) => `create table ${name} (${columns}) ${layoutOf(name)}`,
+    ),
     ...Object.entries(INDEXES).map(([name, columns]) => `create index ${name} on ${columns}`),
     ...search,
   ];
