@@ -138,3 +138,14 @@ test('an import names its errors, asks what is ambiguous, and never doubles', as
   const { items } = await manager.get('/services');
   expect(items).toMatchObject([{ price: '89.00' }, { price: '1500.00' }]);
 });
+
+test('an import says which alphabet it assumed, and reads the file in another', async () => {
+  await openSettings('manager');
+  await tap(/Import from CSV/);
+  await chooseFile(Uint8Array.from(Buffer.from('Name;Address\nVìra Èerná;Lipová 1\n', 'latin1')));
+  await screen.findByText(/was read as Western/);
+
+  await select('Alphabet, if letters look wrong', 'Central European (Windows-1250)');
+  await screen.findByText('Věra Černá');
+  expect(screen.queryByText(/was read as/)).toBeNull();
+});

@@ -12,8 +12,15 @@ const DECIMAL_MARKS = { point: '.', comma: ',' };
 // What a spreadsheet leaves of a long code that it took for a number, and of a broken formula.
 const ROUNDED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
 const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?[\p{L}/\d]+[!?])$/u;
-// No word has a sign, a late capital or a second alphabet among its letters, as Pawe³ and JosŽ do.
-const GARBLED_WORD = /\p{L}[¡¢£¤¥¯±¶¹¿‚ƒ†‡‰№]\p{L}|\p{L}{3}[³¹]|\p{Ll}[ŽŸŠŒ]|[a-z]{2}[α-џ]/u;
+// What the wrong code page makes of words, and no language does.
+const GARBLED_WORDS = [
+  /\p{L}[¡¢£¤¥¯±¶¹¿‚ƒ†‡‰№]\p{L}|\p{L}{3}[³¹]/u, // A sign among letters: Pawe³
+  /\p{Ll}[ŽŸŠŒ]/u, // A late capital: JosŽ
+  /[a-z]{2}[α-џ]|[α-џ][a-z]{3}/, // Two alphabets: Muсoz
+  /[À-ÿ]{4}|[øèì][áíý]|[áíý][øèì]/, // Accents that never meet: Èâàí, Dvoøák
+];
+
+const isGarbled = (text) => GARBLED_WORDS.some((pattern) => pattern.test(text));
 
 /** The mark that a cell proves: 12,50 does, and 1,250 does not. */
 const provenMark = (text) => {
@@ -61,7 +68,7 @@ export const cellReader = (records, settings) => {
 
   const read = (field, text) => {
     if (text.length > LIMITS.noteLength) return { value: text };
-    if (text.includes('\ufffd') || (settings.isCodePageAssumed && GARBLED_WORD.test(text))) {
+    if (text.includes('\ufffd') || (settings.isCodePageAssumed && isGarbled(text))) {
       return { problem: 'wrong_encoding', params: { text: text.slice(0, LIMITS.nameLength) } };
     }
     if (FORMULA_ERROR.test(text)) return { problem: 'formula_error', params: { text } };

@@ -3,23 +3,31 @@ import { chardet } from 'jschardet';
 import { FileProblem } from './fileProblem.js';
 
 const EVERYWHERE = [
-  ...['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'ascii'],
-  ...['windows-1251', 'windows-1252', 'windows-1253'],
+  'utf-8',
+  'utf-8-sig',
+  'utf-16',
+  'utf-16-le',
+  'utf-16-be',
+  'ascii',
+  'windows-1252',
 ];
 
 // A list of names is too little text to tell these from Western European: Muñoz reads as Muńoz, and
-// Aýna as Aına. So each counts only for a company in a time zone where Windows saves in it.
+// Aýna as Aına. So each counts only for a company whose time zone is of a city where Windows uses it.
 const REGIONAL = {
   'windows-1250':
-    /^Europe\/(Belgrade|Bratislava|Bucharest|Budapest|Chisinau|Ljubljana|Podgorica|Prague|Sarajevo|Tirane|Warsaw|Zagreb)$/,
-  'windows-1254': /\/(Baku|Istanbul)$/,
-  'windows-1257': /^Europe\/(Riga|Tallinn|Vilnius)$/,
+    'Belgrade Bratislava Bucharest Budapest Chisinau Ljubljana Podgorica Prague Sarajevo Tirane Warsaw Zagreb',
+  'windows-1251': 'Almaty Belgrade Bishkek Chisinau Kiev Kyiv Minsk Moscow Skopje Sofia',
+  'windows-1253': 'Athens Famagusta Nicosia',
+  'windows-1254': 'Baku Istanbul',
+  'windows-1257': 'Riga Tallinn Vilnius',
 };
 
-const usualIn = (timeZone) => [
-  ...EVERYWHERE,
-  ...Object.keys(REGIONAL).filter((name) => REGIONAL[name].test(timeZone)),
-];
+const usualIn = (timeZone) => {
+  const city = timeZone.split('/').at(-1);
+  const local = Object.keys(REGIONAL).filter((name) => REGIONAL[name].split(' ').includes(city));
+  return [...EVERYWHERE, ...local];
+};
 
 const detect = (bytes, timeZone) =>
   chardet
