@@ -103,3 +103,22 @@ test('the Dashboard shows a hold with its reason', async () => {
   await screen.findByText('1 order is waiting for you');
   expect(await screen.findByText('On hold: Nobody home')).toBeOnTheScreen();
 });
+
+test('a deactivated person’s open order waits for the manager until it is reassigned', async () => {
+  const { manager, technician, addOrder, addPerson } = await standIn.newFirm();
+  await addPerson({ name: 'Sample Colleague' });
+  const { number } = await addOrder({ assignee_id: technician.id });
+  await manager.patch(`/users/${technician.id}`, { active: false });
+  await renderApp(manager);
+  await screen.findByText('1 order is waiting for you');
+  await screen.findByText('Its assignee is deactivated');
+
+  await tap('Review');
+  await tap(new RegExp(number));
+  await tap('Reassign');
+  await tap(/^Sample Colleague/);
+  await screen.findByText(`${number} assigned to Sample Colleague`);
+  await tap('Back');
+
+  await screen.findByText('No order matches');
+});

@@ -13,6 +13,9 @@ const OrderSnags = ({ order }) => {
         snag('pause-circle', t('common.onHoldFor', { reason: order.hold_reason }))}
       {Boolean(order.short_item) &&
         snag('package-variant-remove', t('problems.not_enough_stock', { item: order.short_item }))}
+      {isOpen(order) &&
+        order.assignee?.active === false &&
+        snag('account-off', t('common.assigneeDeactivated'))}
       {order.late_lines && snag('playlist-plus', t('common.lateLines'))}
     </>
   );
