@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FrameContext } from '../context/frameContext';
 import { ROUTES } from '../data/routes';
+import useWeekPreload from '../hooks/useWeekPreload';
 import SyncBanner from '../screens/App/Sync/SyncBanner';
 import theme from '../themes/theme';
 import MainMenu from './MainMenu';
@@ -18,6 +19,7 @@ const MainDrawer = () => {
   const staysOpen = useWindowDimensions().width >= theme.widths.openDrawerFrom;
   const frame = useMemo(() => ({ banner: <SyncBanner />, isDesk: staysOpen }), [staysOpen]);
   useSignaturePreload();
+  useWeekPreload();
   return (
     <FrameContext value={frame}>
       <Drawer.Navigator

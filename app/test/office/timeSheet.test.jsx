@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays, todayIn, weekOf } from '../../../domain/calendar.js';
 import { pickTime, select } from '../support/pickers';
@@ -84,6 +85,18 @@ test('a week that could not be loaded shows its unsent entries, and no total', a
   expect(screen.getByText('Total: —')).toBeOnTheScreen();
   await goOnline();
   await screen.findByText('Total: 5 h');
+});
+
+test('this week’s hours show offline, though the sheet was never opened', async () => {
+  const { technician } = await standIn.newFirm();
+  await technician.post('/time-entries', { date: today, start: '08:00', end: '12:00' });
+  await renderApp(technician);
+  await waitFor(async () => expect(`${await AsyncStorage.getAllKeys()}`).toMatch('time-entries'));
+  await goOffline();
+
+  await openFromMenu('Time sheet');
+
+  await screen.findByText('Total: 4 h');
 });
 
 test('a manager sees and enters a technician’s hours', async () => {
