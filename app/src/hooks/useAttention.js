@@ -1,7 +1,7 @@
 import { bindActionCreators } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { mustWait } from '../services/offline/sendingOrder';
+import { isFinish, mustWait } from '../services/offline/sendingOrder';
 import { selectOrders, selectSignedOrders } from '../store/cache/orderSelectors';
 import {
   dismissEntry,
@@ -18,6 +18,8 @@ const useAttention = () => {
   const refused = useSelector(selectNeedingAttention);
   const lateWork = useSelector(selectLateWork);
   const isTimely = (entry) => !lateWork.some(({ entries }) => entries.includes(entry));
+  const isRefusedSignature = (id) =>
+    refused.some((entry) => isFinish(entry) && entry.orderId === id);
   const actions = useMemo(
     () =>
       bindActionCreators({ retry: retryEntry, dismiss: dismissEntry, dismissLateWork }, dispatch),
@@ -27,7 +29,7 @@ const useAttention = () => {
     lateWork,
     refused: refused.filter(isTimely),
     waiting: useSelector(selectWaiting).filter(isTimely),
-    signedOrders: useSelector(selectSignedOrders),
+    signedOrders: useSelector(selectSignedOrders).filter(({ id }) => !isRefusedSignature(id)),
     isOnDevice: (orderId) => orderId in orders,
     isHeldUp: (entry) => mustWait(entry, refused),
     ...actions,

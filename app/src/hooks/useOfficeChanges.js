@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { noticeDismissed, selectNotices } from '../store/cache/cacheSlice';
 import { saveCache } from '../store/cache/saveCache';
 
-/** What other people changed in the user's orders, as `{ number, isGone, changes }` by order id. */
+/** What other people changed in the user's orders, as `{ number, isGone, closedAs?, changes }` by order id. */
 const useOfficeChanges = () => {
   const dispatch = useDispatch();
   return {

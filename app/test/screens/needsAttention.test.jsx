@@ -4,11 +4,11 @@ import { createAppStore } from '../../src/store/createAppStore';
 import { addTimeEntry } from '../../src/store/outbox/queueTime';
 import { restoreSession } from '../../src/store/session/storedSession';
 import { connectionLost } from '../../src/store/sync/connectionSlice';
-import { expectRunningTotal, openOrder, openTab } from '../support/orderScreen';
+import { expectRunningTotal, openOrder, openTab, startedOrder } from '../support/orderScreen';
 import { goOffline, goOnline, renderApp, restartApp } from '../support/renderApp';
 import { completeWithSignature } from '../support/signing';
 import { withStandIn } from '../support/standIn';
-import { fillIn, tap } from '../support/user';
+import { fillIn, gone, tap } from '../support/user';
 
 const standIn = withStandIn();
 
@@ -60,6 +60,25 @@ test('the technician is told what the office changed, without doing anything', a
   await screen.findByText('Priority changed from Normal to Urgent');
   await tap('Got it');
   await screen.findByText('Nothing is waiting');
+});
+
+test('a refusal for stock is listed once, and so is that the manager finished the order', async () => {
+  const firm = await standIn.newFirm();
+  const { manager, technician } = firm;
+  const item = await firm.addItem({ qty: '1' });
+  const order = await startedOrder(firm, { item, qty: '2' });
+  await openOrder(technician, order);
+  await completeWithSignature();
+  await tap(/1 change needs attention/);
+  await screen.findByText('Not accepted');
+  expect(screen.getAllByText('Not enough stock: Burner gasket')).toHaveLength(1);
+
+  await manager.post(`/stock/${item.id}/movements`, { delta: '5', reason: 'receipt' });
+  const { signature_key, signer_name } = await manager.get(`/orders/${order.id}`);
+  await manager.post(`/orders/${order.id}/complete`, { signature_key, signer_name });
+
+  await gone('Not accepted');
+  await screen.findByText(`Order ${order.number} was completed meanwhile`);
 });
 
 /** Does a whole job without a signal, while the office does `meanwhile` to the order. */

@@ -15,7 +15,8 @@ const noticeAfter = (notice, before, after, userId) => {
   const { number } = before;
   if (!isOnListOf(userId, after)) {
     const isOwnDoing = after?.timeline.findLast(movesOffList)?.user_id === userId;
-    return isOwnDoing ? null : { number, isGone: true, changes: {} };
+    const closedAs = after && !isOpen(after) ? after.status : undefined;
+    return isOwnDoing ? null : { number, isGone: true, closedAs, changes: {} };
   }
   const known = new Set(before.timeline.map((event) => event.id));
   const changes = after.timeline

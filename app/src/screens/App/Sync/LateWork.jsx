@@ -31,7 +31,7 @@ const LateWork = ({ work: { number, order, entries }, onDismiss }) => {
   const kept = entries.filter((entry) => entry.status === 'kept_aside');
   const lost = entries.filter((entry) => !kept.includes(entry));
   return (
-    <Section icon="alert" title={t(`sync.late.${order?.status ?? 'reassigned'}`, { number })}>
+    <Section icon="alert" title={t(`sync.gone.${order?.status ?? 'reassigned'}`, { number })}>
       {order && (
         <Text color="muted">
           {[order.customer.name, order.cancel_reason].filter(Boolean).join(' · ')}

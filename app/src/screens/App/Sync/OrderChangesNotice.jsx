@@ -16,7 +16,9 @@ const OrderChangesNotice = ({ orderId }) => {
   if (!notice) return null;
   return (
     <Notice
-      text={t(notice.isGone ? 'sync.orderGone' : 'sync.orderChanged', { number: notice.number })}
+      text={t(notice.isGone ? `sync.gone.${notice.closedAs ?? 'somehow'}` : 'sync.orderChanged', {
+        number: notice.number,
+      })}
       action={{ label: t('sync.gotIt'), onPress: () => dismiss(orderId) }}
     >
       {Object.entries(notice.changes).map(([field, change]) => (
