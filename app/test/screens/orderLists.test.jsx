@@ -122,3 +122,13 @@ test('a deactivated person’s open order waits for the manager until it is reas
 
   await screen.findByText('No order matches');
 });
+
+test('the low-stock tile leads to the items, also when no order uses them', async () => {
+  const { manager, addItem } = await standIn.newFirm();
+  await addItem({ qty: '1', min_qty: '4' });
+  await renderApp(manager);
+  await tap('1 Low-stock items');
+  await screen.findByText('No open order uses an item that is low in stock.');
+  await tap('Warehouse');
+  await screen.findByText('Burner gasket');
+});

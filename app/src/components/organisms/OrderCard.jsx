@@ -44,6 +44,11 @@ const OrderCard = ({ order, mark, style, children, ...props }) => {
         <View style={[layoutStyles.wrap, styles.foot]}>
           <DeviceTypeFlag device={order.device} />
           <OrderFlags order={order} withoutHold />
+          {order.status === 'completed' && (
+            <Text variant="small" bold>
+              {format.money(order.total)}
+            </Text>
+          )}
           <Text variant="small" bold color={ink} style={styles.date}>
             {format.nearDate(order.due_date)}
           </Text>

@@ -79,9 +79,9 @@ const OrdersScreen = ({ navigation, route }) => {
           isInline={isTable}
           onChange={(changes) => navigation.setParams(changes)}
         />
-        {filters.view === 'low_stock' && (
+        {filters.view === 'low_stock' && !list.loading && !list.error && (
           <Notice
-            text={t('orders.list.lowStock')}
+            text={t(list.items.length > 0 ? 'orders.list.lowStock' : 'orders.list.lowStockUnused')}
             action={{
               label: t('common.screens.Warehouse'),
               onPress: () => navigation.navigate(ROUTES.Warehouse, { low: true }),
