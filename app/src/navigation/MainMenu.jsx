@@ -1,5 +1,6 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { CommonActions } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -34,20 +35,24 @@ const MenuItem = ({ label, icon, count, isCurrent, onPress }) => (
   </Touchable>
 );
 
-const MainMenu = ({ state, navigation, staysOpen }) => {
+const pagesOf = (drawer) => drawer.routes[0].state;
+
+const menuVisits = (pages) => pages?.routes.filter(({ name }) => menuEntry(name)) ?? [];
+
+// Apart from the navigation's state, which changes with every screen and tab.
+const Menu = memo(function Menu({ lastVisit, navigation, isHidden }) {
   const { t } = useTranslation();
   const { user, company } = useSession();
   const attentionCount = useSyncStatus((status) => status.attentionCount);
-  const isHidden = useDrawerStatus() === 'closed' && !staysOpen;
   if (!user) return null;
 
   const entries = menuFor(user.role);
-  const pages = navigation.getState().routes[0].state ?? state.routes[0].state;
-  const visited = pages?.routes.filter(({ name }) => menuEntry(name)) ?? [];
-  const current = visited.at(-1) ?? entries[0];
+  const current = lastVisit ?? entries[0];
 
   // Detail screens are left behind, which lets a changed form ask first.
   const open = (name) => {
+    const pages = pagesOf(navigation.getState());
+    const visited = menuVisits(pages);
     navigation.closeDrawer();
     const isThere = current.name === name && !current.params;
     if (pages?.stale !== false) return navigation.navigate(ROUTES.Pages, { screen: name });
@@ -95,6 +100,12 @@ const MainMenu = ({ state, navigation, staysOpen }) => {
       </SafeAreaView>
     </View>
   );
+});
+
+const MainMenu = ({ state, navigation, staysOpen }) => {
+  const isHidden = useDrawerStatus() === 'closed' && !staysOpen;
+  const pages = pagesOf(navigation.getState()) ?? pagesOf(state);
+  return <Menu lastVisit={menuVisits(pages).at(-1)} navigation={navigation} isHidden={isHidden} />;
 };
 
 const { colors, space } = theme;

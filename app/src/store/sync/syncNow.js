@@ -6,6 +6,7 @@ import { isOnListOf } from '../../services/offline/officeChanges';
 import { changesHours } from '../../services/offline/timeSheet';
 import { attempt } from '../../utils/Problem';
 import { cursorRefused, orderOpened, synced } from '../cache/cacheSlice';
+import { selectStock } from '../cache/catalogSelectors';
 import { rereadPath } from '../cache/queries';
 import { saveCache } from '../cache/saveCache';
 import { selectEntries } from '../outbox/outboxSlice';
@@ -79,6 +80,8 @@ const runRound = () => async (dispatch, getState) => {
     if (isSaved) await dispatch(acknowledgeOrders());
   }
   dispatch(roundEnded({ problem: fetching.error?.toJSON(), isStorageFull: !isSaved }));
+  // Indexes a large stock now, and not at the tap that opens an order.
+  selectStock(getState());
 };
 
 /** Sends the outbox, then fetches what changed. Settles after a round that began after this call. */

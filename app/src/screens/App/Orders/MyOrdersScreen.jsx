@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Flag from '../../../components/atoms/Flag';
@@ -28,10 +28,11 @@ const GroupHeading = ({ group }) => {
   );
 };
 
-const DayCard = ({ order, onPress }) => {
+const DayCard = memo(function DayCard({ order, navigation }) {
   const { t } = useTranslation();
+  const open = () => navigation.navigate(ROUTES.Order, { id: order.id });
   return (
-    <OrderCard order={order} onPress={onPress} style={listStyles.card}>
+    <OrderCard order={order} onPress={open} style={listStyles.card}>
       {order.finish && <Flag icon="draw-pen" color="warning" label={t('sync.signed')} />}
       {order.unsentCount > 0 && (
         <Flag
@@ -42,7 +43,7 @@ const DayCard = ({ order, onPress }) => {
       )}
     </OrderCard>
   );
-};
+});
 
 const MyOrdersScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -72,10 +73,7 @@ const MyOrdersScreen = ({ navigation }) => {
           item.group ? (
             <GroupHeading group={item.group} />
           ) : (
-            <DayCard
-              order={item}
-              onPress={() => navigation.navigate(ROUTES.Order, { id: item.id })}
-            />
+            <DayCard order={item} navigation={navigation} />
           )
         }
         empty={empty}

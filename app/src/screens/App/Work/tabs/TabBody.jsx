@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import ScrollBody from '../../../../components/molecules/ScrollBody';
 import { useOrderContext } from '../orderContext';
 import OrderNotices from '../OrderNotices';
@@ -10,11 +10,12 @@ const TabBody = ({ children }) => {
   const { order } = useOrderContext();
   const body = useRef(null);
   const finishState = order.finish?.state;
-  const isFocused = useIsFocused();
 
-  useEffect(() => {
-    if (finishState && isFocused) body.current.scrollTo({ y: 0, animated: false });
-  }, [finishState, isFocused]);
+  useFocusEffect(
+    useCallback(() => {
+      if (finishState) body.current.scrollTo({ y: 0, animated: false });
+    }, [finishState]),
+  );
 
   return (
     <ScrollBody ref={body}>
