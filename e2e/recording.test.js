@@ -106,6 +106,29 @@ browserTest('a quantity typed with a comma survives being saved again', async (b
   assert.equal((await firm.manager.get(`/orders/${firm.order.id}`)).total, '60.00');
 });
 
+browserTest('a long order and a long picker can be worked to their ends', async (browser) => {
+  const firm = await firmWithOrder(browser.server, { company: { vat_rate: '0' } });
+  const { technician, order } = firm;
+  for (let number = 10; number < 50; number += 1) {
+    const { id } = await firm.addItem({ name: `Adapter ${number}`, price: '1.00' });
+    await technician.post(`/orders/${order.id}/parts`, { item_id: id, qty: 1 });
+  }
+  const page = await browser.openPage('phone');
+  await openOrderAs(page, technician, order);
+
+  await button(page, 'One more: Adapter 49').tap();
+  await runningTotal(page, '€41.00');
+
+  await button(page, 'Find a part').tap();
+  await page.getByLabel('Search by name or SKU').fill('adapter');
+  const row = (number) => page.getByRole('dialog').getByText(`Adapter ${number}`);
+  for (let number = 10; number < 50; number += 1) {
+    await row(number).evaluate((text) => text.scrollIntoView({ block: 'center' }));
+  }
+  await row(49).tap();
+  await runningTotal(page, '€42.00');
+});
+
 browserTest('a double tap presses nothing that its first tap brought up', async (browser) => {
   const { technician, order, addItem } = await firmWithOrder(browser.server);
   await addItem({ name: 'Burner gasket' });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../../domain/orderStatus.js';
 import TabBar from '../components/molecules/TabBar';
 import { ORDER_TABS } from '../data/orderTabs';
-import { useOrderContext } from '../screens/App/Work/orderContext';
+import { useFromOrder, useOrderContext } from '../screens/App/Work/orderContext';
 import OrderScreen from '../screens/App/Work/OrderScreen';
 import PartsTab from '../screens/App/Work/tabs/PartsTab';
 import ServicesTab from '../screens/App/Work/tabs/ServicesTab';
@@ -29,29 +29,31 @@ export const ORDER_PATH = {
 
 const OrderTabBar = ({ state, navigation }) => {
   const { t } = useTranslation();
-  const { order } = useOrderContext();
+  const counts = useFromOrder((order) => state.routes.map(({ name }) => order[name]?.length));
   const tabs = state.routes.map(({ name }, index) => ({
     label: t(`work.tabs.${name}`),
     icon: ORDER_TABS[name].icon,
-    count: order[name]?.length,
+    count: counts[index],
     isCurrent: index === state.index,
     onPress: () => navigation.navigate(name),
   }));
-  return (
-    <>
-      <TotalBar />
-      <TabBar tabs={tabs} />
-    </>
-  );
+  return <TabBar tabs={tabs} />;
 };
 
-// Apart from the order, so that a tapped part does not render the whole navigator again.
+const renderFoot = (props) => (
+  <>
+    <TotalBar />
+    <OrderTabBar {...props} />
+  </>
+);
+
+// Apart from the order, so that a change to it does not render the whole navigator again.
 const Navigator = memo(function Navigator({ firstTab, title }) {
   return (
     <Tabs.Navigator
       initialRouteName={firstTab}
       backBehavior="none"
-      tabBar={(props) => <OrderTabBar {...props} />}
+      tabBar={renderFoot}
       screenOptions={{ headerShown: false, title }}
     >
       {Object.entries(TAB_SCREENS).map(([name, component]) => (

@@ -130,6 +130,24 @@ test('open orders follow a new VAT rate', async () => {
   expect(phone.order(id)).toMatchObject({ total: '66.00', digest: (await onServer()).digest });
 });
 
+test('a tap leaves the other lines the same objects, which spares their rows a render', async () => {
+  const { phone, id, service, addService } = await newJob(standIn);
+  const [unsent, tapped] = [
+    await addService({ name: 'Flush' }),
+    await addService({ name: 'Vent' }),
+  ];
+  await phone.do(addOne(id, 'services', service));
+  await phone.idle();
+  await phone.sync();
+  await coldStartOffline(phone);
+  await phone.do(addOne(id, 'services', unsent));
+  await phone.do(addOne(id, 'services', unsent));
+  const before = phone.order(id).services;
+  await phone.do(addOne(id, 'services', tapped));
+  const after = phone.order(id).services;
+  expect(after.map((line) => before.includes(line))).toEqual([true, true, false]);
+});
+
 test.each([
   ['damaged', (rows, key) => rows.set(key, '{"id":')],
   ['missing', (rows, key) => rows.delete(key)],

@@ -29,7 +29,7 @@ const Text = ({
         styles[variant],
         bold && styles.bold,
         center && styles.center,
-        { color: theme.colors[color] ?? color },
+        inks[color] ?? { color },
         style,
       ]}
     />
@@ -46,5 +46,10 @@ const styles = StyleSheet.create({
   bold: { fontFamily: theme.fonts.bold },
   center: { textAlign: 'center' },
 });
+
+// A browser applies these as classes, which is quicker than a style made at each render.
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(theme.colors).map(([name, color]) => [name, { color }])),
+);
 
 export default memo(Text);

@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { LINE_FIELDS } from '../../../../domain/lines.js';
 import { useFormat } from '../../context/formatContext';
 import { lineArithmetic, lineName, unitPrice, withUnit } from '../../helpers/lineText';
@@ -16,7 +17,10 @@ const SYNC_FLAGS = {
   refused: { icon: 'cloud-alert', color: 'warning' },
 };
 
-/** A part, service or trip. Without `onEdit` it is read-only, and without `onStep` has no + and −. */
+/**
+ * A part, service or trip. Without `onEdit(lineId)` it is read-only, and without `onStep(line, by)`
+ * has no + and −.
+ */
 const LineRow = ({ kind, line, warning, showsSync, onEdit, onStep }) => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -43,11 +47,11 @@ const LineRow = ({ kind, line, warning, showsSync, onEdit, onStep }) => {
         {onEdit && (
           <Stepper
             value={value}
-            edit={control('edit', onEdit)}
-            more={onStep && control('more', () => onStep(1))}
+            edit={control('edit', () => onEdit(line.id))}
+            more={onStep && control('more', () => onStep(line, 1))}
             less={
               onStep && {
-                ...control(isLastOne ? 'cancelNamed' : 'less', () => onStep(-1)),
+                ...control(isLastOne ? 'cancelNamed' : 'less', () => onStep(line, -1)),
                 icon: isLastOne ? 'close' : 'minus',
               }
             }
@@ -68,8 +72,10 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
+    // A browser then skips the rows out of sight when it lays out, paints and finds a tap's target.
+    ...Platform.select({ web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 74px' } }),
   },
   facts: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
 });
 
-export default LineRow;
+export default memo(LineRow);

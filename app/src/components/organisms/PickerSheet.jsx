@@ -1,10 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import theme from '../../themes/theme';
+import { ScrollView, View } from 'react-native';
 import Footer from '../molecules/Footer';
 import ListPlaceholder from '../molecules/ListPlaceholder';
-import SearchBox from '../molecules/SearchBox';
 import Sheet from '../molecules/Sheet';
-import PagedList from './PagedList';
+import SearchableList from './SearchableList';
 
 const ShortList = ({ list, renderItem, empty }) => (
   <ScrollView>
@@ -16,38 +14,14 @@ const ShortList = ({ list, renderItem, empty }) => (
 );
 
 /**
- * A sheet with a search box over a PagedList, whose props it passes on. A list too short for a
- * search leaves out `onSearch`, and takes only the room that it needs. `bottom` stays in sight.
+ * A sheet around a SearchableList, whose props it passes on. A list too short for a search leaves
+ * out `onSearch`, and takes only the room that it needs. `bottom` stays in sight.
  */
-const PickerSheet = ({
-  title,
-  searchLabel,
-  onSearch,
-  debounced,
-  autoFocus,
-  onClose,
-  bottom,
-  ...listProps
-}) => (
-  <Sheet title={title} fitsContent={!onSearch} onClose={onClose}>
-    {onSearch && (
-      <SearchBox
-        label={searchLabel}
-        onSearch={onSearch}
-        debounced={debounced}
-        autoFocus={autoFocus}
-        style={styles.search}
-      />
-    )}
-    {onSearch ? <PagedList {...listProps} onRefresh={undefined} /> : <ShortList {...listProps} />}
+const PickerSheet = ({ title, onClose, bottom, ...listProps }) => (
+  <Sheet title={title} fitsContent={!listProps.onSearch} onClose={onClose}>
+    {listProps.onSearch ? <SearchableList {...listProps} /> : <ShortList {...listProps} />}
     {bottom && <Footer>{bottom}</Footer>}
   </Sheet>
 );
-
-const { space } = theme;
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: space.lg, marginVertical: space.sm },
-});
 
 export default PickerSheet;

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { LINE_FIELDS, LINE_KINDS } from '../../../../domain/lines.js';
 import { isDelayed, isOpen, statusAfter } from '../../../../domain/orderStatus.js';
 import { orderDigest } from '../../../../domain/signature.js';
@@ -18,16 +19,26 @@ const newLine = ({ id, orderId, details: { kind, sourceId, quantity, price, ...l
   return withQuantity(kind, { id, order_id: orderId, ...source, [fields.price]: price }, quantity);
 };
 
-const applyToLines = (lines, entry) => {
-  const { kind, lineId, quantity } = entry.details;
-  const edit = (change) => lines.map((line) => (line.id === lineId ? change(line) : line));
-  if (entry.type === 'add_line') return [...lines, { ...newLine(entry), syncState: entry.status }];
-  if (isRefused(entry)) return edit((line) => ({ ...line, syncState: 'refused' }));
-  if (entry.type === 'cancel_line') return lines.filter((line) => line.id !== lineId);
-  return edit((line) => ({
-    ...withQuantity(kind, line, quantity),
+// A line that a tap leaves alone stays the same object, so that its row does not render again.
+const sentLine = weakMapMemoize((line) => ({ ...line, syncState: 'sent' }));
+
+const addedLine = weakMapMemoize((entry) => ({ ...newLine(entry), syncState: entry.status }));
+
+const changedLine = weakMapMemoize((line, entry) => {
+  if (isRefused(entry)) return { ...line, syncState: 'refused' };
+  return {
+    ...withQuantity(entry.details.kind, line, entry.details.quantity),
     syncState: line.syncState === 'sent' ? entry.status : line.syncState,
-  }));
+  };
+});
+
+const applyToLines = (lines, entry) => {
+  const { lineId } = entry.details;
+  if (entry.type === 'add_line') return [...lines, addedLine(entry)];
+  if (entry.type === 'cancel_line' && !isRefused(entry)) {
+    return lines.filter((line) => line.id !== lineId);
+  }
+  return lines.map((line) => (line.id === lineId ? changedLine(line, entry) : line));
 };
 
 const HEADER_CHANGES = {
@@ -59,7 +70,7 @@ export const projectOrder = (cached, { vatRate, today, entries }) => {
       .filter((entry) => entry.details.kind === kind)
       .reduce(
         applyToLines,
-        cached[kind].map((line) => ({ ...line, syncState: 'sent' })),
+        cached[kind].map((line) => sentLine(line)),
       ),
   );
   if (!isOpen(cached)) return { ...cached, lines, unsentCount: 0, refusedCount: 0, finish: null };

@@ -55,6 +55,12 @@ const selectUnsentDemand = createSelector(
   },
 );
 
+// An item that a tap leaves alone stays the same object, so that its tile does not render again.
+const withUnsent = weakMapMemoize((item, ...terms) => ({
+  ...item,
+  available: toQuantity(sum([item.available, ...terms])),
+}));
+
 const selectSyncedStock = createSelector([(state) => state.cache.stock], indexed);
 
 export const selectStock = createSelector(
@@ -63,8 +69,7 @@ export const selectStock = createSelector(
     const all = [...stock.all];
     for (const [id, terms] of Object.entries(demand).filter(([id]) => stock.positions.has(id))) {
       const position = stock.positions.get(id);
-      const item = all[position];
-      all[position] = { ...item, available: toQuantity(sum([item.available, ...terms])) };
+      all[position] = withUnsent(all[position], ...terms);
     }
     return catalogOf({ ...stock, all });
   },

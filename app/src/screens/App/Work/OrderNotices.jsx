@@ -8,7 +8,7 @@ import { problemText } from '../../../helpers/problemText';
 import { isInStock } from '../../../helpers/shortage';
 import useStock from '../../../hooks/useStock';
 import OrderChangesNotice from '../Sync/OrderChangesNotice';
-import { useOrderContext } from './orderContext';
+import { useFromOrder, useOrderContext } from './orderContext';
 import useTimeOffer from './useTimeOffer';
 
 const refusalAdvice = ({ code }, isManager) => {
@@ -20,11 +20,11 @@ const FinishNotice = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { order, manager } = useOrderContext();
+  const parts = useFromOrder((whole) => whole.parts);
   const { byId: stock } = useStock();
-  const isRestocked =
-    order.finish.error?.code === 'not_enough_stock' && isInStock(order.parts, stock);
+  const isRestocked = order.finish.error?.code === 'not_enough_stock' && isInStock(parts, stock);
   const { state, error } = isRestocked ? { state: 'ready' } : order.finish;
-  const shortLine = order.parts.find((line) => line.name === error?.params?.item);
+  const shortLine = parts.find((line) => line.name === error?.params?.item);
   const openItem = () => navigation.navigate(ROUTES.StockItem, { id: shortLine.item_id });
   const advice = error && state === 'refused' ? refusalAdvice(error, Boolean(manager)) : state;
   const headlines = {

@@ -15,7 +15,7 @@ import layoutStyles from '../../../styles/layoutStyles';
 import theme from '../../../themes/theme';
 import JobDetails from './details/JobDetails';
 import MissingOrder from './MissingOrder';
-import { OrderContext } from './orderContext';
+import { OrderContext, withoutLines } from './orderContext';
 import OrderDialogs from './OrderDialogs';
 
 const SIDE_PANEL_FROM = 1180;
@@ -25,7 +25,7 @@ const OrderScreen = ({ id, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useSession();
-  const work = useOrder(id);
+  const work = useOrder(id, withoutLines);
   const managerActions = useManagerActions(id);
   const hasSidePanel = useWindowDimensions().width >= SIDE_PANEL_FROM;
   const [dialog, openDialog] = useState(null);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/atoms/Button';
@@ -10,7 +10,7 @@ import { ROUTES } from '../../../data/routes';
 import { showError, showToast } from '../../../helpers/toasts';
 import layoutStyles from '../../../styles/layoutStyles';
 import theme from '../../../themes/theme';
-import { useOrderContext } from './orderContext';
+import { useFromOrder, useOrderContext } from './orderContext';
 import { recordParams } from './recordParams';
 
 /** The one step that moves this order on, as a button's props, or nothing where there is none. */
@@ -50,10 +50,19 @@ const useNextStep = () => {
   return step(order.assignee ? 'reassign' : 'assign', 'account-switch', () => openDialog('assign'));
 };
 
+const Total = () => {
+  const { money } = useFormat();
+  const total = useFromOrder((order) => order.total);
+  return (
+    <Text variant="figure" color="primary" maxFontSizeMultiplier={1.3}>
+      {money(total)}
+    </Text>
+  );
+};
+
 /** The running total and the next step, under every tab. */
 const TotalBar = () => {
   const { t } = useTranslation();
-  const { money } = useFormat();
   const { order } = useOrderContext();
   const nextStep = useNextStep();
   return (
@@ -63,9 +72,7 @@ const TotalBar = () => {
           <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
             {t(order.is_warranty ? 'work.totals.underWarranty' : 'work.totals.withVat')}
           </Text>
-          <Text variant="figure" color="primary" maxFontSizeMultiplier={1.3}>
-            {money(order.total)}
-          </Text>
+          <Total />
         </View>
         {nextStep && <Button style={styles.step} {...nextStep} />}
       </View>
@@ -83,4 +90,4 @@ const styles = StyleSheet.create({
   step: { flexShrink: 1, minWidth: '45%', minHeight: theme.touch + space.xs },
 });
 
-export default TotalBar;
+export default memo(TotalBar);

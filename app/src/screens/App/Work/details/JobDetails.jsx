@@ -13,8 +13,10 @@ import { DEVICE_ICONS } from '../../../../data/icons';
 import { ROUTES } from '../../../../data/routes';
 import { deviceName } from '../../../../helpers/deviceName';
 import { openLink, phoneLink } from '../../../../helpers/openLink';
-import { useOrderContext } from '../orderContext';
+import { useFromOrder, useOrderContext } from '../orderContext';
 import HistorySection from './HistorySection';
+
+const OrderTimeline = () => <Timeline events={useFromOrder((order) => order.timeline)} />;
 
 /** Everything about the job but its lines: problem, customer, device, history and timeline. */
 const JobDetails = () => {
@@ -68,7 +70,7 @@ const JobDetails = () => {
         <WarrantyFlag device={device} date={order.order_date} />
       </Section>
       <HistorySection visits={device.history.filter((visit) => visit.id !== order.id)} />
-      <Timeline events={order.timeline} />
+      <OrderTimeline />
     </>
   );
 };

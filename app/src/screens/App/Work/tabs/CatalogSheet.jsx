@@ -1,17 +1,30 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Chip from '../../../../components/atoms/Chip';
 import Icon from '../../../../components/atoms/Icon';
 import Text from '../../../../components/atoms/Text';
 import ListRow from '../../../../components/molecules/ListRow';
-import PickerSheet from '../../../../components/organisms/PickerSheet';
+import Sheet from '../../../../components/molecules/Sheet';
+import SearchableList from '../../../../components/organisms/SearchableList';
 import { useFormat } from '../../../../context/formatContext';
-import { unitPrice } from '../../../../helpers/lineText';
-import layoutStyles from '../../../../styles/layoutStyles';
+import { unitPrice, withUnit } from '../../../../helpers/lineText';
+import { isUnavailable } from '../../../../helpers/shortage';
 
-/** Searches the warehouse or the price list on the device. Before a search, the most used come first. */
-const CatalogSheet = ({ kind, useCatalog, availability, countOf, onPick, onClose }) => {
+const Availability = ({ item }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isShort = isUnavailable(item);
+  return (
+    <Text variant="small" bold={isShort} color={isShort ? 'warning' : 'success'}>
+      {isShort
+        ? t('work.parts.noneAvailable')
+        : t('work.parts.available', { quantity: withUnit(item.available, item.unit, format) })}
+    </Text>
+  );
+};
+
+// The query lives inside the sheet, so that a keystroke does not render the sheet again.
+const CatalogSearch = ({ kind, useCatalog, countOf, onPick }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const [query, setQuery] = useState('');
@@ -22,7 +35,6 @@ const CatalogSheet = ({ kind, useCatalog, availability, countOf, onPick, onClose
   );
 
   const renderItem = (item) => {
-    const stock = availability?.(item);
     const count = countOf(item);
     return (
       <ListRow
@@ -30,24 +42,19 @@ const CatalogSheet = ({ kind, useCatalog, availability, countOf, onPick, onClose
         subtitle={[item.sku, unitPrice(item.price, item.unit, format)].filter(Boolean).join(' · ')}
         onPress={() => onPick(item)}
         right={
-          <View style={layoutStyles.row}>
+          <>
             {count && <Chip label={`× ${count}`} color="primary" />}
             <Icon name="plus-circle" size={28} />
-          </View>
+          </>
         }
       >
-        {stock && (
-          <Text variant="small" bold={stock.isShort} color={stock.isShort ? 'warning' : 'success'}>
-            {stock.text}
-          </Text>
-        )}
+        {kind === 'parts' && <Availability item={item} />}
       </ListRow>
     );
   };
 
   return (
-    <PickerSheet
-      title={t(`work.${kind}.pick`)}
+    <SearchableList
       searchLabel={t(`work.${kind}.search`)}
       onSearch={setQuery}
       list={{ items: listed, loading, error: loading ? error : null }}
@@ -57,8 +64,17 @@ const CatalogSheet = ({ kind, useCatalog, availability, countOf, onPick, onClose
         title: t(query ? 'work.lines.noMatch' : `work.${kind}.emptyCatalog`),
         text: t(`work.${kind}.whoAdds`),
       }}
-      onClose={onClose}
     />
+  );
+};
+
+/** Searches the warehouse or the price list on the device. Before a search, the most used come first. */
+const CatalogSheet = ({ onClose, ...props }) => {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t(`work.${props.kind}.pick`)} onClose={onClose}>
+      <CatalogSearch {...props} />
+    </Sheet>
   );
 };
 

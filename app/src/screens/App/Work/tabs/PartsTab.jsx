@@ -3,44 +3,34 @@ import { isOpen } from '../../../../../../domain/orderStatus.js';
 import { isProvider, mayDrawParts } from '../../../../../../domain/roles.js';
 import TitledNotice from '../../../../components/molecules/TitledNotice';
 import { useFormat } from '../../../../context/formatContext';
-import { withUnit } from '../../../../helpers/lineText';
 import { shortageText } from '../../../../helpers/shortage';
 import useStock from '../../../../hooks/useStock';
 import JobCard from '../details/JobCard';
-import { useOrderContext } from '../orderContext';
+import { useFromOrder, useOrderContext } from '../orderContext';
 import TabBody from './TabBody';
 import AddFromCatalog from './AddFromCatalog';
 import OrderLines from './OrderLines';
 
-const PartsTab = () => {
+const Parts = () => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { order, user, hasSidePanel } = useOrderContext();
+  const { order, user } = useOrderContext();
+  const parts = useFromOrder((whole) => whole.parts);
+  const hasLines = useFromOrder(({ lines }) => lines.parts.length > 0);
   const { byId } = useStock();
   const mayAdd = isOpen(order) && mayDrawParts(user, order);
 
   const shortage = (itemId, extra) =>
     isOpen(order) && byId.has(itemId)
-      ? shortageText(byId.get(itemId), order.parts, { t, format, extra })
+      ? shortageText(byId.get(itemId), parts, { t, format, extra })
       : undefined;
 
-  const availability = (item) =>
-    Number(item.available) > 0
-      ? {
-          text: t('work.parts.available', {
-            quantity: withUnit(item.available, item.unit, format),
-          }),
-        }
-      : { text: t('work.parts.noneAvailable'), isShort: true };
-
   return (
-    <TabBody>
-      {!hasSidePanel && <JobCard unfolds />}
+    <>
       {mayAdd && (
         <AddFromCatalog
           kind="parts"
           useCatalog={useStock}
-          availability={availability}
           warningOnAdding={(item) => shortage(item.id, 1)}
         />
       )}
@@ -51,9 +41,19 @@ const PartsTab = () => {
           text={t('work.parts.lockedReason')}
         />
       )}
-      {(mayAdd || !isProvider(user) || order.lines.parts.length > 0) && (
+      {(mayAdd || !isProvider(user) || hasLines) && (
         <OrderLines kind="parts" readOnly={!mayAdd} warningFor={(line) => shortage(line.item_id)} />
       )}
+    </>
+  );
+};
+
+const PartsTab = () => {
+  const { hasSidePanel } = useOrderContext();
+  return (
+    <TabBody>
+      {!hasSidePanel && <JobCard unfolds />}
+      <Parts />
     </TabBody>
   );
 };

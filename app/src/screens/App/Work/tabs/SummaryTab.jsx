@@ -7,7 +7,7 @@ import OrderStatement from '../../../../components/organisms/OrderStatement';
 import AssignmentSection from '../details/AssignmentSection';
 import JobCard from '../details/JobCard';
 import JobDetails from '../details/JobDetails';
-import { useOrderContext } from '../orderContext';
+import { useFromOrder, useOrderContext } from '../orderContext';
 import TabBody from './TabBody';
 
 const WorkNoteSection = () => {
@@ -25,6 +25,8 @@ const WorkNoteSection = () => {
   );
 };
 
+const Statement = () => <OrderStatement order={useFromOrder((order) => order)} />;
+
 const SummaryTab = () => {
   const { t } = useTranslation();
   const { order, isMine, manager, hasSidePanel, openDialog } = useOrderContext();
@@ -34,7 +36,7 @@ const SummaryTab = () => {
       {manager && <AssignmentSection />}
       <WorkNoteSection />
       <Section icon="calculator" title={t('work.totals.title')}>
-        <OrderStatement order={order} />
+        <Statement />
       </Section>
       {isOpen(order) && !order.hold_reason && (
         <Button

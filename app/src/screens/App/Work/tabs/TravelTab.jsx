@@ -10,7 +10,7 @@ import { useFormat } from '../../../../context/formatContext';
 import { withUnit } from '../../../../helpers/lineText';
 import { unwrap } from '../../../../helpers/unwrap';
 import useSession from '../../../../hooks/useSession';
-import { useOrderContext } from '../orderContext';
+import { useFromOrder, useOrderContext } from '../orderContext';
 import TabBody from './TabBody';
 import OrderLines from './OrderLines';
 import { offerUndo } from './undoToast';
@@ -20,6 +20,7 @@ const TravelTab = () => {
   const format = useFormat();
   const rate = useSession().company?.km_rate ?? '0';
   const { order, addLine } = useOrderContext();
+  const trips = useFromOrder(({ travel }) => travel);
   const [isTyping, setTyping] = useState(false);
   const distance = (km) => withUnit(km, 'km', format);
   const lastKm = order.last_km;
@@ -42,7 +43,7 @@ const TravelTab = () => {
         <AddTile
           title={t('work.travel.asLastVisit', { distance: distance(lastKm) })}
           detail={format.money(lineAmount(lastKm, rate))}
-          count={order.travel.filter((trip) => trip.km === lastKm).length}
+          count={trips.filter((trip) => trip.km === lastKm).length}
           onPress={() => addTrip(lastKm)}
         />
       )}
