@@ -1,5 +1,7 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import Big from 'big.js';
 import { sql } from 'kysely';
+import { monthsOfPeriod } from '../../../domain/calendar.js';
 import { sum, toMoney, toQuantity } from '../../../domain/decimal.js';
 import { isManager } from '../../../domain/roles.js';
 import { toHours } from '../../../domain/timeEntries.js';
@@ -7,7 +9,6 @@ import { visible } from '../access/visibility.js';
 import { completedIn } from '../orders/orderList.js';
 import { COUNT, sumOf } from '../database/aggregates.js';
 import { minutesWorked } from './hours.js';
-import { monthByMonth } from './monthByMonth.js';
 
 const MONEY = ['turnover', 'vat', 'earnings', 'warranty_cost', 'travel_cost'];
 
@@ -78,10 +79,15 @@ const technicians = async (context, byPerson, hours) => {
     .sort(largestFirst('turnover'));
 };
 
+/** Reads a month at a time, so that no other request waits long. */
 export const periodReport = async (context, period) => {
   const months = [];
   const uses = new Map();
-  for await (const { bySource, ...month } of monthByMonth(context, period, readMonth)) {
+  for (const part of monthsOfPeriod(period)) {
+    await letOthersRun();
+    const { bySource, ...month } = await context.db.inSnapshot((db) =>
+      readMonth({ ...context, db }, part),
+    );
     months.push(month);
     for (const { id, qty, amount } of bySource) {
       const before = uses.get(id) ?? { qty: 0, amount: 0 };

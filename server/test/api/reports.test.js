@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import Big from 'big.js';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { sum } from '../../../domain/decimal.js';
 import { orderTotals } from '../../../domain/totals.js';
-import { assertFields, fieldRefusal, newFirm, setClock } from '../support/api.js';
+import { assertFields, fieldRefusal, newFirm, setClock, server } from '../support/api.js';
 import { pdfText } from '../support/pdf.js';
 
 const MARCH = 'from=2027-03-01&to=2027-03-31';
@@ -213,4 +214,26 @@ test('orders, the app’s sums, records, dashboard, report and CSV agree to the 
   };
   const firms = [decimal(2700, 2), decimal(999, 3), fc.array(job, { minLength: 3, maxLength: 7 })];
   await fc.assert(fc.asyncProperty(...firms, holds), { seed: 2027, numRuns: 10 });
+});
+
+test('an export of more orders than one step reads has each once, in order', async (t) => {
+  setClock(t, '2027-03-10T12:00Z');
+  const { manager, startedOrder, complete } = await newFirm();
+  const { id } = await complete(await startedOrder());
+  const db = server.db.withoutPlugins();
+  const order = await db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();
+  // The later numbers were completed first, and one day's orders fill more than a step.
+  const copies = Array.from({ length: 450 }, (_, at) => ({
+    ...order,
+    id: randomUUID(),
+    number: `copy ${at}`,
+    position: order.position + 1 + at,
+    completed_on: at < 300 ? '2027-03-31' : '2027-03-11',
+  }));
+  await db.insertInto('orders').values(copies).execute();
+
+  assert.deepEqual(
+    (await csvRows(manager)).map(({ number }) => number),
+    [order, ...copies.slice(300), ...copies.slice(0, 300)].map(({ number }) => number),
+  );
 });
