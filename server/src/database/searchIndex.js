@@ -1,34 +1,26 @@
 import { sql } from 'kysely';
 import { searchWords } from '../../../domain/search.js';
+import { soughtGrams } from './searchGrams.js';
 
-// Orders and customers grow without bound, so their `search_text` has a trigram index, which the
-// database keeps up to date. PostgreSQL's planner uses its own by itself. SQLite's is a table that has
-// to be asked, keyed by the company's rowid in the high bits and one of these in the low 40.
+// Orders and customers grow without bound, so their `search_text` has an index of word pieces, which
+// the database keeps up to date. PostgreSQL's planner uses its own by itself. SQLite's is a table
+// that has to be asked, keyed by the company's rowid in the high bits and one of these in the low 40.
 const KEYS = { orders: 'orders.position', customers: 'customers.rowid' };
 const KEY_BOUND = 2 ** 40;
 const MOST_CANDIDATES = 200;
-
-/** Every second trigram and the last cover a word, and are half as many lists to intersect. */
-const trigramsOf = (word) => {
-  const letters = [...word];
-  return letters
-    .slice(2)
-    .map((last, at) => letters[at] + letters[at + 1] + last)
-    .filter((_, at, all) => at % 2 === 0 || at === all.length - 1);
-};
 
 /**
  * The company's rows that may match a search, as a `condition`, or nothing if the index cannot help.
  * Unless `isComplete`, they are only the last MOST_CANDIDATES whose keys are below `before`.
  */
 export const searchCandidates = async ({ db, company }, table, text = '', before = KEY_BOUND) => {
-  const trigrams = new Set(searchWords(text).flatMap(trigramsOf));
-  if (trigrams.size === 0 || !db.dialect.isSqlite) return null;
+  const grams = new Set(searchWords(text).flatMap(soughtGrams));
+  if (grams.size === 0 || !db.dialect.isSqlite) return null;
   const index = sql.table(`${table}_search`);
   const firstKey = sql`(select rowid << 40 from companies where id = ${company.id})`;
   const { rows } = await sql`
     select rowid % ${sql.lit(KEY_BOUND)} as key from ${index}
-    where ${index} match ${[...trigrams].map((trigram) => `"${trigram}"`).join(' ')}
+    where ${index} match ${[...grams].map((gram) => `"${gram}"`).join(' ')}
       and rowid >= ${firstKey}
       and rowid < ${firstKey} + cast(${Math.min(before, KEY_BOUND)} as integer)
     order by rowid desc limit ${sql.lit(MOST_CANDIDATES)}`.execute(db);

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { OperatorError } from '../operatorError.js';
+import { indexedGrams } from './searchGrams.js';
 import { LOCK_WAIT_MS, TwoLaneDriver } from './sqliteDriver.js';
 
 // better-sqlite3 13 ships its binaries but needs Node 22.
@@ -90,6 +91,7 @@ const connect = (Database, file) => {
   database.pragma('temp_store = MEMORY');
   database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   database.pragma(`busy_timeout = ${BLOCKING_WAIT_MS}`);
+  database.function('search_grams', { deterministic: true }, indexedGrams);
   return withStatementCache(database);
 };
 

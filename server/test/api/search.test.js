@@ -60,6 +60,19 @@ test('search follows a change of name, in any script and in one company only', a
   assert.deepEqual(await found('𐐀𐐁𐐂 OR NEAR(петров)'), []);
 });
 
+test('any part of a word finds it, and its pieces in another order do not', async () => {
+  const { manager, addCustomer } = await newFirm();
+  const word = 'abcdеж7hijk';
+  const { id } = await addCustomer({ address: word });
+  for (let from = 0; from < word.length; from += 1) {
+    for (let to = from + 1; to <= word.length; to += 1) {
+      assert.deepEqual(await everyPage(manager, '/customers', { q: word.slice(from, to) }), [id]);
+    }
+  }
+  await manager.patch(`/customers/${id}`, { address: `${word.slice(4)} ${word.slice(0, 5)}` });
+  assert.deepEqual(await everyPage(manager, '/customers', { q: word.slice(0, 9) }), []);
+});
+
 test('a search whose characters fold to hundreds of words is answered', async () => {
   const { manager } = await newFirm();
   assert.deepEqual(await everyPage(manager, '/orders', { q: 'ﷺ'.repeat(200) }), []);

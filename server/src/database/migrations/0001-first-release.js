@@ -110,12 +110,13 @@ const INDEXES = {
 
 // No company or customer is ever deleted, so their rowids have no gaps and never change.
 const sqliteSearchIndex = (table, key) => {
-  const write = `insert or replace into ${table}_search (rowid, search_text)
-    select (rowid << 40) + new.${key}, new.search_text from companies where id = new.company_id`;
+  const write = `insert or replace into ${table}_search (rowid, grams)
+    select (rowid << 40) + new.${key}, search_grams(new.search_text) from companies
+    where id = new.company_id`;
   return [
-    `create virtual table ${table}_search using fts5 (search_text, detail = none,
-      tokenize = 'trigram case_sensitive 1', content = '', contentless_delete = 1)`,
-    // Small pages let a search skip through the long lists of common trigrams.
+    `create virtual table ${table}_search using fts5 (grams, detail = none,
+      tokenize = ascii, content = '', contentless_delete = 1)`,
+    // Small pages let a search skip through the long lists of common pieces.
     `insert into ${table}_search (${table}_search, rank) values ('pgsz', 250)`,
     `create trigger ${table}_added after insert on ${table} begin ${write}; end`,
     `create trigger ${table}_reworded after update of search_text on ${table}
