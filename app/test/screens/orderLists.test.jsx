@@ -115,6 +115,8 @@ test('a deactivated person’s open order waits for the manager until it is reas
 
   await tap('Review');
   await tap(new RegExp(number));
+  await screen.findByTestId('running-total');
+  expect(screen.getByText('Its assignee is deactivated')).toBeOnTheScreen();
   await tap('Reassign');
   await tap(/^Sample Colleague/);
   await screen.findByText(`${number} assigned to Sample Colleague`);

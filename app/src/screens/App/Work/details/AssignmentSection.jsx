@@ -41,6 +41,9 @@ const AssignmentSection = () => {
           />
         )}
       </View>
+      {isWithSomeone && assignee.active === false && (
+        <Flag icon="account-off" color="warning" label={t('common.assigneeDeactivated')} />
+      )}
       {isWithSomeone && !isMine && (
         <Flag
           icon={order.received_at ? 'cellphone-check' : 'cellphone-off'}
