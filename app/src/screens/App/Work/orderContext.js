@@ -13,6 +13,7 @@ export const withoutLines = ({
   vat,
   total,
   digest,
+  revision,
   timeline,
   unsentCount,
   hasUnsyncedWork,
