@@ -16,7 +16,7 @@ import { ROUTES } from '../../../data/routes';
 import { deviceName } from '../../../helpers/deviceName';
 import { useDevice } from '../../../hooks/useCustomers';
 import useSession from '../../../hooks/useSession';
-import { recordParams } from '../Work/recordParams';
+import { recordParams } from '../Documents/recordParams';
 import ServiceHistory from './ServiceHistory';
 
 const WARRANTY_LOOKS = {

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { matchesSearch, searchText, searchWords } from '../../../../../domain/search.js';
+import { searchText } from '../../../../../domain/search.js';
 import PickerSheet from '../../../components/organisms/PickerSheet';
 import WorkloadRow from '../../../components/organisms/WorkloadRow';
+import { matching } from '../../../helpers/matching';
 import useWorkload from '../../../hooks/useWorkload';
 
 const SEARCH_FROM = 9;
@@ -17,10 +18,8 @@ const AssigneePicker = ({ title, date, currentId, disabled, onPick, onClose }) =
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const people = useWorkload(date);
-  const words = searchWords(query);
-  const items = people.items
-    .filter((person) => matchesSearch(searchText([person.name]), words))
-    .sort(byRoleThenName);
+  const inOrder = [...people.items].sort(byRoleThenName);
+  const items = matching(inOrder, query, (person) => searchText([person.name]));
 
   return (
     <PickerSheet

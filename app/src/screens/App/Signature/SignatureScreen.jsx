@@ -8,7 +8,7 @@ import { ROUTES } from '../../../data/routes';
 import { unwrap } from '../../../helpers/unwrap';
 import useOrder from '../../../hooks/useOrder';
 import MissingOrder from '../Work/MissingOrder';
-import { recordParams } from '../Work/recordParams';
+import { recordParams } from '../Documents/recordParams';
 import SigningSheet from './SigningSheet';
 
 const BLANK = { signer_name: '', ink: '' };

@@ -10,8 +10,8 @@ import { ROUTES } from '../../../data/routes';
 import { showError, showToast } from '../../../helpers/toasts';
 import layoutStyles from '../../../styles/layoutStyles';
 import theme from '../../../themes/theme';
+import { recordParams } from '../Documents/recordParams';
 import { useFromOrder, useOrderContext } from './orderContext';
-import { recordParams } from './recordParams';
 
 /** The one step that moves this order on, as a button's props, or nothing where there is none. */
 const useNextStep = () => {

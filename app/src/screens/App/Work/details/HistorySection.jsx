@@ -8,7 +8,7 @@ import Section from '../../../../components/molecules/Section';
 import SectionNote from '../../../../components/molecules/SectionNote';
 import { useFormat } from '../../../../context/formatContext';
 import { ROUTES } from '../../../../data/routes';
-import { recordParams } from '../recordParams';
+import { recordParams } from '../../Documents/recordParams';
 
 /** The device's other completed orders. Their notes are on the phone, so they read without a signal. */
 const HistorySection = ({ visits }) => {

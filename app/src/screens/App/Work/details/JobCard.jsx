@@ -39,7 +39,7 @@ const JobCard = ({ unfolds }) => {
   const [isUnfolded, setUnfolded] = useState(false);
   if (!unfolds) {
     return (
-      <View style={styles.card}>
+      <View style={[layoutStyles.card, styles.card]}>
         <JobFacts />
       </View>
     );
@@ -50,7 +50,7 @@ const JobCard = ({ unfolds }) => {
         aria-expanded={isUnfolded}
         accessibilityHint={t('work.job.details')}
         onPress={() => setUnfolded(!isUnfolded)}
-        style={styles.card}
+        style={[layoutStyles.card, styles.card]}
       >
         {isUnfolded ? (
           <Text bold color="primary" style={layoutStyles.fill}>
@@ -66,7 +66,7 @@ const JobCard = ({ unfolds }) => {
   );
 };
 
-const { colors, space } = theme;
+const { space } = theme;
 
 const styles = StyleSheet.create({
   card: {
@@ -75,9 +75,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     padding: space.md,
     paddingLeft: space.lg,
-    borderRadius: theme.radius.md,
-    backgroundColor: colors.surface,
-    boxShadow: theme.shadow,
   },
   facts: { flex: 1, gap: space.xs },
 });
