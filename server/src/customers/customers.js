@@ -1,6 +1,6 @@
 import { findVisible, visible } from '../access/visibility.js';
 import { directoryPage } from '../database/lists.js';
-import { searchCandidates } from '../database/searchIndex.js';
+import { directoryCandidates } from '../database/searchIndex.js';
 import { insert, update } from '../database/writes.js';
 import { presentCustomer, presentDevice } from './present.js';
 import { customerSearchColumns, reindexCustomerAndOrders } from './reindex.js';
@@ -20,10 +20,8 @@ const withDevices = async (context, customers) => {
 };
 
 export const listCustomers = async (context, query) => {
-  const candidates = await searchCandidates(context, 'customers', query.q);
-  const all = visible(context, 'customers');
-  // With many candidates, reading in the order of names soon fills the page.
-  const rows = candidates?.isComplete ? all.where(candidates.condition) : all;
+  const candidates = await directoryCandidates(context, 'customers', query.q);
+  const rows = visible(context, 'customers').where(candidates);
   const page = await directoryPage(rows, 'customers', query, presentCustomer);
   return { ...page, items: await withDevices(context, page.items) };
 };

@@ -1,6 +1,7 @@
 import { LIMITS } from '../../../domain/limits.js';
 import { findVisible, visible } from '../access/visibility.js';
 import { directoryPage, filtered } from '../database/lists.js';
+import { directoryCandidates } from '../database/searchIndex.js';
 import { insert, update } from '../database/writes.js';
 import { deviceHistoryOfLength, openOrdersWhere } from '../orders/orderList.js';
 import { presentCustomer, presentDevice } from './present.js';
@@ -8,13 +9,13 @@ import { deviceSearchColumns, reindexCustomer, reindexCustomerAndOrders } from '
 
 const deviceHistory = deviceHistoryOfLength(LIMITS.pageSize);
 
-export const listDevices = (context, query) =>
-  directoryPage(
-    filtered(visible(context, 'devices'), [['customer_id', '=', query.customer_id]]),
-    'devices',
-    query,
-    (device) => presentDevice(device, context.today),
-  );
+export const listDevices = async (context, query) => {
+  const candidates = await directoryCandidates(context, 'devices', query.q);
+  const rows = filtered(visible(context, 'devices').where(candidates), [
+    ['customer_id', '=', query.customer_id],
+  ]);
+  return directoryPage(rows, 'devices', query, (device) => presentDevice(device, context.today));
+};
 
 export const getDevice = async (context, id) => {
   const device = await findVisible(context, 'devices', id);

@@ -81,7 +81,7 @@ export const searchColumns = (name, text = searchText([name])) => ({
 /** A page of records that have a name and can be deactivated, in the order of their names. */
 export const directoryPage = (query, table, { q, active, ...page }, present) => {
   const narrowed = filtered(searched(query, table, q), [
-    [`${table}.active`, '=', active === undefined ? undefined : Number(active)],
+    [`${table}.active`, '=', active === undefined ? undefined : sql.lit(Number(active))],
   ]);
   return pageOf(
     narrowed.selectAll(table),

@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 import { searchWords } from '../../../domain/search.js';
 import { soughtGrams } from './searchGrams.js';
 
-// Orders and customers grow without bound, so their `search_text` has an index of word pieces, which
-// the database keeps up to date. PostgreSQL's planner uses its own by itself. SQLite's is a table
-// that has to be asked, keyed by the company's rowid in the high bits and one of these in the low 40.
-const KEYS = { orders: 'orders.position', customers: 'customers.rowid' };
+// These tables grow without bound, so their `search_text` has an index of word pieces, which the
+// database keeps up to date. PostgreSQL's planner uses its own by itself. SQLite's is a table that has
+// to be asked, keyed by the company's rowid in the high bits and one of these in the low 40.
+const KEYS = { orders: 'orders.position', customers: 'customers.rowid', devices: 'devices.rowid' };
 const KEY_BOUND = 2 ** 40;
 const MOST_CANDIDATES = 200;
 
@@ -29,4 +29,10 @@ export const searchCandidates = async ({ db, company }, table, text = '', before
     condition: sql`${sql.ref(KEYS[table])} in (select value from json_each(${keys}))`,
     isComplete: rows.length < MOST_CANDIDATES,
   };
+};
+
+/** The same for a list in the order of names. With many candidates, reading on soon fills a page. */
+export const directoryCandidates = async (context, table, text) => {
+  const candidates = await searchCandidates(context, table, text);
+  return candidates?.isComplete ? candidates.condition : sql.lit(true);
 };

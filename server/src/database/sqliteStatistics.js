@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 // data grows. Fixed figures give every installation the plans that the tests and the bench saw.
 
 const ROWS = 100_000;
-// The partial indexes hold what is open, waiting or low, except for this one.
+// The partial indexes hold what is open, waiting, low or deactivated, except for this one.
 const ROWS_IN_PARTIAL_INDEX = 200;
 const LARGE_PARTIAL_INDEX = 'orders_completed';
 

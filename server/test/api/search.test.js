@@ -60,6 +60,16 @@ test('search follows a change of name, in any script and in one company only', a
   assert.deepEqual(await found('𐐀𐐁𐐂 OR NEAR(петров)'), []);
 });
 
+test('a device is found by its serial as it stands', async () => {
+  const { manager, addDevice } = await newFirm();
+  await addDevice({ serial: 'AB-100200' });
+  const { id } = await addDevice({ serial: 'AB-100300' });
+  assert.deepEqual(await everyPage(manager, '/devices', { q: 'ab1003' }), [id]);
+  await manager.patch(`/devices/${id}`, { serial: 'CD 77' });
+  assert.deepEqual(await everyPage(manager, '/devices', { q: 'ab1003' }), []);
+  assert.deepEqual(await everyPage(manager, '/devices', { q: 'cd77' }), [id]);
+});
+
 test('any part of a word finds it, and its pieces in another order do not', async () => {
   const { manager, addCustomer } = await newFirm();
   const word = 'abcdеж7hijk';

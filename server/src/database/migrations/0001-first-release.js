@@ -83,6 +83,8 @@ const INDEXES = {
   users_by_name: 'users (company_id, sort_name, id)',
   sessions_by_user: 'sessions (user_id)',
   customers_by_name: 'customers (company_id, sort_name, id)',
+  customers_deactivated: 'customers (company_id, sort_name, id) where active = 0',
+  devices_deactivated: 'devices (company_id, sort_name, id) where active = 0',
   devices_by_name: 'devices (company_id, sort_name, id)',
   devices_by_customer: 'devices (customer_id)',
   services_by_name: 'services (company_id, sort_name, id)',
@@ -108,8 +110,10 @@ const INDEXES = {
   reports_by_date: 'reports (company_id, created_at)',
 };
 
-// No company or customer is ever deleted, so their rowids have no gaps and never change.
-const sqliteSearchIndex = (table, key) => {
+// No company, customer or device is ever deleted, so their rowids have no gaps and never change.
+const SEARCH_KEYS = { orders: 'position', customers: 'rowid', devices: 'rowid' };
+
+const sqliteSearchIndex = ([table, key]) => {
   const write = `insert or replace into ${table}_search (rowid, grams)
     select (rowid << 40) + new.${key}, search_grams(new.search_text) from companies
     where id = new.company_id`;
@@ -135,7 +139,7 @@ const KEYED_TABLES = ['retry_ids', 'order_lines', 'order_events'];
 const SQLITE = {
   bytes: 'blob',
   layoutOf: (table) => (KEYED_TABLES.includes(table) ? 'without rowid' : ''),
-  search: [...sqliteSearchIndex('orders', 'position'), ...sqliteSearchIndex('customers', 'rowid')],
+  search: Object.entries(SEARCH_KEYS).flatMap(sqliteSearchIndex),
 };
 
 const POSTGRES = {
@@ -143,7 +147,7 @@ const POSTGRES = {
   layoutOf: () => '',
   search: [
     'create extension if not exists pg_trgm',
-    ...['orders', 'customers'].map(postgresSearchIndex),
+    ...Object.keys(SEARCH_KEYS).map(postgresSearchIndex),
   ],
 };
 
