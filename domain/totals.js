@@ -8,9 +8,10 @@ export const lineAmount = (quantity, price) => toMoney(Big(quantity).times(price
 
 /** VAT is rounded once, on the subtotal. Under warranty the customer pays nothing. */
 export const totalsFromSubtotal = (subtotal, vatRate, isWarranty) => {
-  const vat = toMoney(isWarranty ? 0 : Big(subtotal).times(vatRate).times(ONE_PERCENT));
-  const total = toMoney(isWarranty ? 0 : Big(subtotal).plus(vat));
-  return { subtotal: toMoney(subtotal), vat, total };
+  const net = Big(subtotal);
+  const charged = isWarranty ? Big(0) : net;
+  const vat = toMoney(charged.times(vatRate).times(ONE_PERCENT));
+  return { subtotal: toMoney(net), vat, total: toMoney(charged.plus(vat)) };
 };
 
 /** The three terms of the subtotal, from an order's `parts`, `services` and `travel`. */

@@ -1,7 +1,7 @@
 import { setImmediate as letOthersJoin } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 
-// The first write of a transaction waits no longer than this for those that share its commit.
+// Once its first write is done, a transaction takes in others for no longer than this.
 const SHARING_MS = 20;
 
 const SAVEPOINT = CompiledQuery.raw('savepoint next_write');
@@ -21,16 +21,20 @@ const attempt = async (trx, { work, resolve, reject }) => {
 
 const commitSome = async (db, waiting) => {
   const taken = [];
-  const take = () => taken[taken.push(waiting.shift()) - 1];
+  const take = () => {
+    taken.push(waiting.shift());
+    return taken.at(-1);
+  };
   try {
     const answers = await db.inTransaction(async (trx) => {
-      const until = performance.now() + SHARING_MS;
       // The first needs no savepoint, since its failure can take the transaction with it.
       const first = take();
       const result = await first.work(trx);
       const ready = [() => first.resolve(result)];
-      while (waiting.length > 0 && performance.now() < until)
+      const until = performance.now() + SHARING_MS;
+      while (waiting.length > 0 && performance.now() < until) {
         ready.push(await attempt(trx, take()));
+      }
       return ready;
     });
     for (const answer of answers) answer();

@@ -1,6 +1,8 @@
 import { LINE_KINDS } from '../../../domain/lines.js';
 import { changeSchema, lineChangeSchemas, newLineSchemas } from '../../../domain/schemas/orders.js';
-import { addLine, cancelLine, changeLine, getLine, KEPT_ASIDE } from './lines.js';
+import { addLine } from './addingLines.js';
+import { cancelLine, changeLine, getLine } from './correctingLines.js';
+import { KEPT_ASIDE } from './lines.js';
 
 const lineRoute = (route, write) => ({
   ...route,
