@@ -1,7 +1,7 @@
 import { constants, deflateRawSync, inflateRawSync } from 'node:zlib';
 
 // A batch is stored in one transaction, for which other writers wait.
-const RECORDS_PER_BATCH = 200;
+const RECORDS_PER_BATCH = 100;
 
 const pack = (entries) =>
   new Uint8Array(deflateRawSync(JSON.stringify(entries), { level: constants.Z_BEST_SPEED }));

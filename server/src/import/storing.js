@@ -1,23 +1,14 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { writeForCompany } from '../database/writes.js';
 import { Problem } from '../problem.js';
 import { attending, recording, removeRecord } from './accepted.js';
 import { unpack } from './batches.js';
 import { noCounts, PLANS } from './plans.js';
+import { upkeep } from './upkeep.js';
 
 // SQLite keeps no queue between processes, so one that waits must find the lock free when it retries.
 const REST_MS = 3;
-
-const BATCHES_PER_CHECKPOINT = 2;
-
-/** Left to itself, SQLite lets its log grow until copying it stops the server for a moment. */
-const checkpoint = async (db) => {
-  if (!db.dialect.isSqlite) return;
-  await setTimeout(1);
-  await sql`pragma wal_checkpoint(passive)`.execute(db);
-};
 
 const addUp = (total, counts) =>
   Object.fromEntries(Object.entries(total).map(([name, count]) => [name, count + counts[name]]));
@@ -53,7 +44,7 @@ export const storeRecorded = async (context, id, job, batches, onProgress) => {
   let total = noCounts(job.kind);
   for (const [at, batch] of batches.entries()) {
     onProgress?.(at, batches.length);
-    if (at % BATCHES_PER_CHECKPOINT === 0) await checkpoint(context.db);
+    await upkeep(context.db, at);
     await setTimeout(REST_MS);
     const finish = at === batches.length - 1 ? (tx) => removeRecord(tx.db, id) : undefined;
     total = addUp(total, await storeBatch(context, job, batch, finish));
