@@ -1,5 +1,5 @@
 import { abandoned, attending } from './accepted.js';
-import { readInWorker } from './readInWorker.js';
+import { readApart } from './readApart.js';
 import { countNew, storeNew, storeRecorded } from './storing.js';
 
 // ISO 4217's code for no currency, which a company has until it is set up.
@@ -12,7 +12,7 @@ const NO_CURRENCY = 'XXX';
 export const importFile = async (context, kind, bytes, { preview, ...settings }, progress = {}) => {
   const { id: companyId, currency, time_zone: timeZone } = context.company;
   const job = { kind, bytes, companyId, currency: currency ?? NO_CURRENCY, timeZone, settings };
-  const { batches, summary } = await readInWorker(job, progress.onReading);
+  const { batches, summary } = await readApart(job, progress.onReading);
   const counts =
     preview || summary.error_count > 0
       ? await countNew(context, kind, batches)
@@ -25,7 +25,7 @@ export const describeError = ({ row, column, message }) =>
   row === null ? message : `Row ${row}${column ? `, ${column}` : ''}: ${message}`;
 
 const finish = async (context, id, job) => {
-  const { batches, summary } = await readInWorker(job);
+  const { batches, summary } = await readApart(job);
   // Only another release can read the same file another way.
   if (summary.error_count > 0) throw new Error(describeError(summary.errors[0]));
   await storeRecorded(context, id, job, batches);
