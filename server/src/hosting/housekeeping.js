@@ -1,7 +1,7 @@
 import { purgeInvites } from '../accounts/invites.js';
 import { purgeFailures } from '../accounts/passwords.js';
 import { purgeSessions } from '../accounts/sessions.js';
-import { finishImports } from '../import/importFile.js';
+import { finishImports } from '../import/finishImports.js';
 
 const EVERY_MS = 15_000;
 

@@ -1,13 +1,13 @@
 import { promisify } from 'node:util';
 import { constants, gunzip, gzip } from 'node:zlib';
+import { DAY_MS } from '../../../domain/calendar.js';
+import { daysFromNow } from '../clock.js';
 import { insert, update } from '../database/writes.js';
 
 // The table `imports` holds each file that was accepted and is not yet wholly stored.
 
 const TOUCH_EVERY_MS = 5000;
 const ABANDONED_AFTER_MS = 20_000;
-
-const instant = (agoMs = 0) => new Date(Date.now() - agoMs).toISOString();
 
 /** Gives the write that records a job under `id`. The file is packed first, outside any lock. */
 export const recording = async (id, { bytes, ...details }) => {
@@ -21,7 +21,7 @@ export const removeRecord = (db, id) => db.deleteFrom('imports').where('id', '='
 /** Runs `work`, and meanwhile shows other processes that somebody is seeing to the import. */
 export const attending = (db, id, work) => {
   // If a touch fails, the worst is that another process helps.
-  const touch = () => update({ db }, 'imports', id, { touched_at: instant() }).catch(() => {});
+  const touch = () => update({ db }, 'imports', id, { touched_at: daysFromNow(0) }).catch(() => {});
   const timer = setInterval(touch, TOUCH_EVERY_MS);
   return work().finally(() => clearInterval(timer));
 };
@@ -34,14 +34,14 @@ export async function* abandoned(db, isStart) {
   const found = await db
     .selectFrom('imports')
     .select(['id', 'touched_at'])
-    .$if(!isStart, (all) => all.where('touched_at', '<', instant(ABANDONED_AFTER_MS)))
+    .$if(!isStart, (all) => all.where('touched_at', '<', daysFromNow(-ABANDONED_AFTER_MS / DAY_MS)))
     .orderBy('id')
     .execute();
   for (const { id, touched_at } of found) {
     // Of several servers, only the first finds it untouched.
     const taken = await db
       .updateTable('imports')
-      .set({ touched_at: instant() })
+      .set({ touched_at: daysFromNow(0) })
       .where('id', '=', id)
       .where('touched_at', '=', touched_at)
       .returning(['user_id', 'details', 'file'])

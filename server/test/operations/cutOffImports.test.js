@@ -5,11 +5,19 @@ import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { COUNT } from '../../src/database/aggregates.js';
-import { finishImports } from '../../src/import/importFile.js';
+import { finishImports } from '../../src/import/finishImports.js';
 import { launch, runCommand, temporaryFolder } from '../support/command.js';
 import { foundFirm } from '../support/firm.js';
 import { sendFile, stockFile } from '../support/imports.js';
-import { at, POSTGRES, serve, serveFirm, SQLITE, withDatabase } from '../support/stores.js';
+import {
+  at,
+  ownCluster,
+  POSTGRES,
+  serve,
+  serveFirm,
+  SQLITE,
+  withDatabase,
+} from '../support/stores.js';
 import { startTestServer } from '../support/testServer.js';
 
 const ROWS = 10_000;
@@ -98,6 +106,28 @@ test('a running server finishes the import of a command that was killed', async 
   assert.deepEqual(await counts(store), WHOLE);
   assert.equal((await sendFile(firm.manager, 'stock', FILE)).body.created, 0);
 });
+
+test(
+  'a command that loses PostgreSQL says what will happen',
+  { skip: POSTGRES.skip },
+  async (t) => {
+    const store = await POSTGRES.make();
+    const { server } = await serveFirm(t, store);
+    const cluster = await ownCluster();
+    const { output, ended } = launchImport(t, store);
+    await until(() => output.stderr.includes('the server finishes it'));
+    await cluster.pause();
+    const { code, stderr } = await ended;
+    await cluster.resume();
+    assert.equal(code, 1);
+    assert.match(stderr, /The server adds the rest by itself.*\nWhat stopped it: \S/);
+    assertPartial(await counts(store));
+
+    await server.stop();
+    await serve(t, store);
+    assert.deepEqual(await counts(store), WHOLE);
+  },
+);
 
 test('on a full disk an import says whether it was accepted, and is finished later', async (t) => {
   const { url, db, stop } = await startTestServer();
