@@ -14,6 +14,7 @@ import {
   keepAside,
   KEPT_ASIDE,
 } from './lines.js';
+import { presentLine } from './orderDetail.js';
 
 const updateLine = ({ db }, { order_id, id }, values) =>
   db
