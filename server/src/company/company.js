@@ -13,7 +13,7 @@ export const foundCompany = async (db, email) => {
   return insertUser({ db, company }, { email, role: 'manager' });
 };
 
-export const hasOrders = async (context) =>
+const hasOrders = async (context) =>
   Boolean(await companyRows(context, 'orders').select('id').limit(rowLimit(1)).executeTakeFirst());
 
 export const presentCompany = async (context) => {
