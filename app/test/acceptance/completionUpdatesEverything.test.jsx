@@ -24,7 +24,9 @@ test('Completion updates everything: stock, the dashboard and the device’s his
 
   await renderApp(firm.manager);
   await screen.findByRole('button', { name: '1 Completed this month' });
-  expect(screen.getByRole('button', { name: '€36.00 Earnings this month' })).toBeVisible();
+  await tap('€36.00 Earnings this month');
+  const card = await screen.findByRole('button', { name: order.number });
+  expect(card).toHaveTextContent(/€36\.00/);
 
   await openFromMenu('Warehouse');
   expect(await screen.findByText(/^3\spcs$/)).toBeVisible();
