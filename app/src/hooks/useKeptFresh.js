@@ -21,10 +21,10 @@ const useKeptFresh = ({ refetch, isFetching, isUninitialized }, restMs = 0) => {
   useEffect(() => {
     if (changeCount === null) restsUntil.current = 0;
     if (changeCount === null || changeCount === seenCount.current || isFetching) return undefined;
-    const wait = Math.max(0, restsUntil.current - Date.now());
+    const wait = Math.max(0, restsUntil.current - performance.now());
     const timer = setTimeout(() => {
       seenCount.current = changeCount;
-      restsUntil.current = Date.now() + restMs;
+      restsUntil.current = performance.now() + restMs;
       refresh();
     }, wait);
     return () => clearTimeout(timer);

@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 import { Provider } from 'react-redux';
 import usePagedList from '../../src/hooks/usePagedList';
 import CustomerService from '../../src/services/api/customers/CustomerService';
+import { dataChanged } from '../../src/store/sync/connectionSlice';
 import { phoneOf } from '../support/phone';
 import { renderApp } from '../support/renderApp';
 import { withStandIn } from '../support/standIn';
@@ -33,7 +34,7 @@ const openList = async () => {
   const letters = () => result.current.items.map(({ name }) => name.at(-1)).join('');
   const shows = (expected) => waitFor(() => expect(letters()).toBe(expected));
   await shows('B');
-  return { result, shows };
+  return { result, shows, firm, phone };
 };
 
 test('the next page comes even if the end was reached during a refresh', async () => {
@@ -43,6 +44,19 @@ test('the next page comes even if the end was reached during a refresh', async (
     result.current.loadMore();
   });
   await shows('BC');
+});
+
+test('a list goes on following changes after the device’s clock is set back', async () => {
+  const { shows, firm, phone } = await openList();
+  const followsNewFirst = async (name) => {
+    await firm.addCustomer({ name });
+    await act(async () => phone.store.dispatch(dataChanged()));
+    await shows(name.at(-1));
+  };
+  const now = Date.now;
+  const anHourFast = jest.spyOn(Date, 'now').mockImplementation(() => now() + 3_600_000);
+  await followsNewFirst('Sample A').finally(() => anHourFast.mockRestore());
+  await followsNewFirst('Sample 1');
 });
 
 const scrollToEnd = () => {
