@@ -51,12 +51,11 @@ const longestRun = (marks) => {
 const cropped = (grey, columns, rows) => {
   const [left, top] = [columns.indexOf(1), rows.indexOf(1)];
   const [width, height] = [columns.lastIndexOf(1) - left + 1, rows.lastIndexOf(1) - top + 1];
-  const data = new Uint8Array(width * height);
   for (let row = 0; row < height; row += 1) {
     const start = (top + row) * columns.length + left;
-    data.set(grey.subarray(start, start + width), row * width);
+    grey.copyWithin(row * width, start, start + width);
   }
-  return { width, height, data };
+  return { width, height, data: grey.subarray(0, width * height) };
 };
 
 // A dot of any size measures 2.5 thicknesses, and two whose rows meet twice that.

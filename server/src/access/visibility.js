@@ -1,6 +1,6 @@
 import { fieldProblem } from '../../../domain/problems.js';
 import { isManager } from '../../../domain/roles.js';
-import { preparedByTable } from '../database/prepared.js';
+import { preparedByKey } from '../database/prepared.js';
 import { Problem } from '../problem.js';
 
 // The one place that decides which rows a user can see. Every read starts from `visible`.
@@ -44,7 +44,7 @@ export const visible = (context, table) => {
   return FIELD_WORKER_VIEWS[table](query, context);
 };
 
-const selectVisibleRow = preparedByTable((context, table, { id }) =>
+const selectVisibleRow = preparedByKey((context, table, { id }) =>
   visible(context, table).selectAll(table).where(`${table}.id`, '=', id),
 );
 

@@ -3,11 +3,9 @@ import { findVisible, visible } from '../access/visibility.js';
 import { directoryPage, filtered } from '../database/lists.js';
 import { directoryCandidates } from '../database/searchIndex.js';
 import { insert, update } from '../database/writes.js';
-import { deviceHistoryOfLength, openOrdersWhere } from '../orders/orderList.js';
+import { deviceHistory, openOrdersWhere } from '../orders/orderList.js';
 import { presentCustomer, presentDevice } from './present.js';
 import { deviceSearchColumns, reindexCustomer, reindexCustomerAndOrders } from './reindex.js';
-
-const deviceHistory = deviceHistoryOfLength(LIMITS.pageSize);
 
 export const listDevices = async (context, query) => {
   const candidates = await directoryCandidates(context, 'devices', query.q);
@@ -22,7 +20,7 @@ export const getDevice = async (context, id) => {
   return {
     ...presentDevice(device, context.today),
     customer: presentCustomer(await findVisible(context, 'customers', device.customer_id)),
-    history: await deviceHistory(context, id),
+    history: await deviceHistory(context, id, LIMITS.pageSize),
     open_orders: await openOrdersWhere(context, 'device_id', id),
   };
 };

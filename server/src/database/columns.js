@@ -4,17 +4,19 @@ import { MONEY_PLACES, QUANTITY_PLACES } from '../../../domain/decimal.js';
 // Both databases store decimals as scaled integers, flags as 0 or 1 and documents as JSON text. A
 // column's name decides its type, in every table and in every alias.
 
-const scaled = (places, shownPlaces) => ({
-  store: (value) =>
-    Big(value)
-      .times(10 ** places)
-      .toNumber(),
-  load: (units) => {
-    const digits = String(Math.abs(units)).padStart(places + 1, '0');
-    const fraction = digits.slice(-places).replace(/0+$/, '').padEnd(shownPlaces, '0');
-    return `${units < 0 ? '-' : ''}${digits.slice(0, -places)}${fraction && `.${fraction}`}`;
-  },
-});
+const scaled = (places, shownPlaces) => {
+  const scale = 10 ** places;
+  const fractions = Array.from({ length: scale }, (_, units) => {
+    const digits = String(units).padStart(places, '0').replace(/0+$/, '').padEnd(shownPlaces, '0');
+    return digits && `.${digits}`;
+  });
+  const load = (units) =>
+    units < 0
+      ? `-${load(-units)}`
+      : `${(units - (units % scale)) / scale}${fractions[units % scale]}`;
+  const factor = Big(scale);
+  return { store: (value) => factor.times(value).toNumber(), load };
+};
 
 const typed = (type, names) => names.split(' ').map((name) => [name, type]);
 
@@ -34,8 +36,8 @@ export const toColumn = (name, value) =>
   value != null && COLUMN_TYPES.has(name) ? COLUMN_TYPES.get(name).store(value) : value;
 
 export const toRow = (values) => {
-  const row = { ...values };
-  for (const name in row) row[name] = toColumn(name, row[name]);
+  const row = {};
+  for (const name in values) row[name] = toColumn(name, values[name]);
   return row;
 };
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { searchText, searchWords } from '../../../domain/search.js';
 import { invalidField } from '../problem.js';
 
-const DEFAULT_PAGE_SIZE = 50;
+export const DEFAULT_PAGE_SIZE = 50;
 const SORT_NAME_LENGTH = 100;
 
 /** A count for `limit`. Given as a parameter, it would make SQLite plan the query anew each time. */
@@ -32,6 +32,15 @@ export const decodeCursor = (cursor, columns) => {
   throw invalidField('cursor', 'not_a_cursor');
 };
 
+/** `rows` holds one more than the `limit` if another page follows. */
+export const asPage = (rows, limit, by, present) => {
+  const last = rows.length > limit && rows[limit - 1];
+  return {
+    items: rows.slice(0, limit).map(present),
+    next_cursor: last ? encodeCursor([by[0], ...by.map((name) => last[name.split('.')[1]])]) : null,
+  };
+};
+
 /**
  * One page of a query as `{ items, next_cursor }`. The `by` columns, each as `table.column`, must
  * be selected and together be unique. A cursor holds their values, so a deep page costs no more
@@ -46,12 +55,7 @@ export const pageOf = async (query, { limit = DEFAULT_PAGE_SIZE, cursor }, order
     const values = sql`(${sql.join(decodeCursor(cursor, by))})`;
     paged = paged.where(columns, direction === 'asc' ? '>' : '<', values);
   }
-  const rows = await (widen ? sorted(widen(paged)) : paged).execute();
-  const last = rows.length > limit && rows[limit - 1];
-  return {
-    items: rows.slice(0, limit).map(present),
-    next_cursor: last ? encodeCursor([by[0], ...by.map((name) => last[name.split('.')[1]])]) : null,
-  };
+  return asPage(await (widen ? sorted(widen(paged)) : paged).execute(), limit, by, present);
 };
 
 /** Adds each `[column, operator, value]` whose value was given. */

@@ -52,9 +52,9 @@ export const prepared = (build) => {
   };
 };
 
-/** The same for a query that suits any table: `build` and `run` take the table second. */
-export const preparedByTable = (build) => {
-  const byTable = {};
-  const prepare = (table) => prepared((context, values) => build(context, table, values));
-  return (context, table, values) => (byTable[table] ??= prepare(table))(context, values);
+/** The same for a query whose SQL depends on a `key`, such as a table. Both take it second. */
+export const preparedByKey = (build) => {
+  const byKey = {};
+  const prepare = (key) => prepared((context, values) => build(context, key, values));
+  return (context, key, values) => (byKey[key] ??= prepare(key))(context, values);
 };

@@ -2,7 +2,7 @@ import { v7 as newId } from 'uuid';
 import { wallClock } from '../../../domain/calendar.js';
 import { Problem } from '../problem.js';
 import { toRow } from './columns.js';
-import { prepared, preparedByTable } from './prepared.js';
+import { prepared, preparedByKey } from './prepared.js';
 import { inTurn } from './sharedCommits.js';
 
 // Phones ask for the rows of these tables that are newer than the revision they hold.
@@ -41,15 +41,21 @@ export const writeForCompany = async (db, companyId, write, user = null) => {
   return result;
 };
 
-const stamped = (tx, table, values) =>
-  toRow(SYNCED_TABLES.has(table) ? { ...values, revision: tx.company.revision } : values);
+const stamped = (tx, table, values) => {
+  const row = toRow(values);
+  if (SYNCED_TABLES.has(table)) row.revision = tx.company.revision;
+  return row;
+};
 
-const ownedRow = (tx, table, { id = newId(), ...values }) =>
-  stamped(tx, table, { ...values, id, company_id: tx.company.id });
+const ownedRow = (tx, table, values) =>
+  Object.assign(stamped(tx, table, values), {
+    id: values.id ?? newId(),
+    company_id: tx.company.id,
+  });
 
-const insertRow = preparedByTable(({ db }, table, row) => db.insertInto(table).values(row));
+const insertRow = preparedByKey(({ db }, table, row) => db.insertInto(table).values(row));
 
-const updateRow = preparedByTable(({ db }, table, { id, ...row }) =>
+const updateRow = preparedByKey(({ db }, table, { id, ...row }) =>
   db.updateTable(table).set(row).where('id', '=', id),
 );
 
@@ -71,4 +77,4 @@ export const insertMany = async (tx, table, rows, shared) => {
 };
 
 export const update = (tx, table, id, values) =>
-  updateRow(tx, table, { ...stamped(tx, table, values), id });
+  updateRow(tx, table, Object.assign(stamped(tx, table, values), { id }));

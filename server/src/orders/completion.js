@@ -6,6 +6,7 @@ import { demandByItem } from '../../../domain/stock.js';
 import { subtotalsByKind } from '../../../domain/totals.js';
 import { findVisible } from '../access/visibility.js';
 import { moveStock } from '../catalog/movements.js';
+import { prepared } from '../database/prepared.js';
 import { insert, update } from '../database/writes.js';
 import { renderServiceRecord } from '../documents/serviceRecord.js';
 import { Problem } from '../problem.js';
@@ -14,16 +15,26 @@ import { closingFields } from './progress.js';
 import { findSignature } from './signing.js';
 import { recordEvent } from './timeline.js';
 
+/** The ids of the items and services on an order's lines. */
+const sourcesOf = (db, orderId) =>
+  db
+    .selectFrom('order_lines')
+    .select('source_id')
+    .where('order_id', '=', orderId)
+    .where('cancelled', '=', 0);
+
+const selectItems = prepared(({ db }, { orderId }) =>
+  db
+    .selectFrom('stock_items')
+    .select(['id', 'name', 'qty', 'reserved', 'use_count'])
+    .where('id', 'in', sourcesOf(db, orderId))
+    .orderBy('sort_name'),
+);
+
 /** Each stock item that the order uses, with all of its lines counted together as `needed`. */
 const itemsNeededBy = async (tx, order) => {
   const demand = demandByItem(order.parts);
-  if (demand.size === 0) return [];
-  const items = await tx.db
-    .selectFrom('stock_items')
-    .select(['id', 'name', 'qty', 'reserved', 'use_count'])
-    .where('id', 'in', [...demand.keys()])
-    .orderBy('sort_name')
-    .execute();
+  const items = await selectItems(tx, { orderId: order.id });
   return items.map((item) => ({ ...item, needed: Big(demand.get(item.id)) }));
 };
 
@@ -43,15 +54,12 @@ const takeFromStock = async (tx, order, items) => {
   }
 };
 
-const countServiceUses = async (tx, { services }) => {
-  if (services.length === 0) return;
-  const serviceIds = services.map((line) => line.service_id);
-  await tx.db
+const countServiceUses = prepared(({ db }, { orderId, revision }) =>
+  db
     .updateTable('services')
-    .set((eb) => ({ use_count: eb('use_count', '+', 1), revision: tx.company.revision }))
-    .where('id', 'in', serviceIds)
-    .execute();
-};
+    .set((eb) => ({ use_count: eb('use_count', '+', 1), revision }))
+    .where('id', 'in', sourcesOf(db, orderId)),
+);
 
 const isSameCompletion = (order, input) =>
   order.status === 'completed' &&
@@ -74,7 +82,7 @@ export const completeOrder = async (tx, id, input) => {
   const shortItems = items.filter((item) => item.needed.gt(item.qty));
   if (shortItems.length > 0) return refuseForStock(tx, order, signed, shortItems);
   await takeFromStock(tx, order, items);
-  await countServiceUses(tx, order);
+  await countServiceUses(tx, { orderId: id, revision: tx.company.revision });
 
   const completion = {
     ...signed,
@@ -85,10 +93,10 @@ export const completeOrder = async (tx, id, input) => {
     travel_cost: subtotalsByKind(order).travel,
     digest: orderDigest(order),
   };
-  const completed = { ...order, ...completion, delayed: false, revision: tx.company.revision };
+  Object.assign(order, completion, { delayed: false, revision: tx.company.revision });
   const pdf = await renderServiceRecord({
     company: tx.company,
-    order: completed,
+    order,
     signature: { ...signature, signer_name: input.signer_name },
   });
   const pdfKey = await insert(tx, 'documents', { pdf });
@@ -96,5 +104,5 @@ export const completeOrder = async (tx, id, input) => {
   await recordEvent(tx, id, 'completed', { signer_name: input.signer_name });
   // A new revision sends the customer's other orders, with their longer history, to the phones.
   await update(tx, 'customers', order.customer_id, {});
-  return presentOrder(tx, { ...completed, pdf_key: pdfKey });
+  return presentOrder(tx, Object.assign(order, { pdf_key: pdfKey }));
 };

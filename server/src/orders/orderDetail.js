@@ -4,11 +4,11 @@ import { orderDigest, signatureCovers } from '../../../domain/signature.js';
 import { findVisible } from '../access/visibility.js';
 import { presentCustomer, presentDevice } from '../customers/present.js';
 import { rowLimit } from '../database/lists.js';
-import { prepared, preparedByTable } from '../database/prepared.js';
-import { deviceHistoryOfLength, liveFields } from './orderList.js';
+import { prepared, preparedByKey } from '../database/prepared.js';
+import { deviceHistory, liveFields } from './orderList.js';
 import { timelineOf } from './timeline.js';
 
-const recentHistory = deviceHistoryOfLength(20);
+const HISTORY_LENGTH = 20;
 
 export const presentLine = ({ id, order_id, kind, source_id, name, sku, unit, ...line }) => {
   const { source, quantity, price, amount } = LINE_FIELDS[kind];
@@ -39,21 +39,19 @@ export const liveLinesOf = async (context, orderId) => {
   return lines;
 };
 
-const selectById = preparedByTable(({ db }, table, { id }) =>
+const selectById = preparedByKey(({ db }, table, { id }) =>
   db.selectFrom(table).selectAll().where('id', '=', id),
 );
 
 const rowById = async (context, table, id) => (await selectById(context, table, { id }))[0];
 
-/** An order's row with all that its signature covers. */
-export const withSignedContent = async (context, order) => ({
-  ...order,
-  ...liveFields(context, order),
-  vat_rate: order.vat_rate ?? context.company.vat_rate,
-  customer: presentCustomer(await rowById(context, 'customers', order.customer_id)),
-  device: presentDevice(await rowById(context, 'devices', order.device_id), context.today),
-  ...(await liveLinesOf(context, order.id)),
-});
+/** Adds to an order's row all that its signature covers. Copying so wide a row would be slow. */
+export const withSignedContent = async (context, order) =>
+  Object.assign(order, liveFields(context, order), await liveLinesOf(context, order.id), {
+    vat_rate: order.vat_rate ?? context.company.vat_rate,
+    customer: presentCustomer(await rowById(context, 'customers', order.customer_id)),
+    device: presentDevice(await rowById(context, 'devices', order.device_id), context.today),
+  });
 
 /** An order's row with all that its service record prints. */
 export const withRecordContent = async (context, row) => {
@@ -104,7 +102,7 @@ export const presentOrder = async (context, content) => {
     travel_cost,
     ...order
   } = content;
-  const history = await recentHistory(context, order.device_id);
+  const history = await deviceHistory(context, order.device_id, HISTORY_LENGTH);
   return Object.assign(order, {
     digest: order.digest ?? orderDigest(order),
     signed:

@@ -5,8 +5,16 @@ import { isDelayed, isOpen } from '../../../domain/orderStatus.js';
 import { totalsFromSubtotal } from '../../../domain/totals.js';
 import { companyRows, visible } from '../access/visibility.js';
 import { RUNNING_LOW } from '../catalog/stockItems.js';
-import { decodeCursor, filtered, pageOf, rowLimit, searched } from '../database/lists.js';
-import { prepared } from '../database/prepared.js';
+import {
+  asPage,
+  decodeCursor,
+  DEFAULT_PAGE_SIZE,
+  filtered,
+  pageOf,
+  rowLimit,
+  searched,
+} from '../database/lists.js';
+import { preparedByKey } from '../database/prepared.js';
 import { searchCandidates } from '../database/searchIndex.js';
 
 export const OPEN = sql`orders.closed_at is null`;
@@ -102,7 +110,7 @@ const presentRows = async (context, query) =>
 
 const NEWEST_FIRST = { by: ['orders.position'], direction: 'desc' };
 
-export const listOrders = async (context, query) => {
+const filteredPage = async (context, query, before) => {
   // Few orders are due from today on, and only a range with two ends is looked up by due date.
   const lastDueDate = query.to ?? (query.from >= context.today ? LIMITS.lastDate : undefined);
   const positions = visible(context, 'orders').select('orders.position');
@@ -122,12 +130,26 @@ export const listOrders = async (context, query) => {
   const page = (among) =>
     pageOf(among, query, { ...NEWEST_FIRST, widen }, (row) => presentRow(context, row));
 
-  const [before] = query.cursor ? decodeCursor(query.cursor, NEWEST_FIRST.by) : [];
   const candidates = await searchCandidates(context, 'orders', query.q, before);
   if (!candidates) return page(rows);
   // The newest candidates nearly always fill the page. Where filters leave too few, all are read.
   const found = await page(rows.where(candidates.condition));
   return candidates.isComplete || found.next_cursor ? found : page(rows);
+};
+
+const selectNewest = preparedByKey((context, limit, { before }) =>
+  filtered(orderRows(context), [['orders.position', '<', before]])
+    .orderBy('orders.position', 'desc')
+    .limit(rowLimit(limit + 1)),
+);
+
+export const listOrders = async (context, query) => {
+  const { limit = DEFAULT_PAGE_SIZE, cursor, ...filters } = query;
+  const [before] = cursor ? decodeCursor(cursor, NEWEST_FIRST.by) : [];
+  // Under a filter, the best plan depends on its value, so only the plain list is prepared.
+  if (Object.keys(filters).length > 0) return filteredPage(context, query, before);
+  const rows = await selectNewest(context, limit, { before });
+  return asPage(rows, limit, NEWEST_FIRST.by, (row) => presentRow(context, row));
 };
 
 export const ordersById = (context, ids) =>
@@ -143,16 +165,15 @@ export const openOrdersWhere = (context, column, id) =>
       .limit(rowLimit(LIMITS.pageSize)),
   );
 
-/** Gives a function that reads a device's latest completed orders, `length` of them at most. */
-export const deviceHistoryOfLength = (length) => {
-  const select = prepared((context, { deviceId }) =>
-    orderRows(context)
-      .select('work_note')
-      .where('device_id', '=', deviceId)
-      .where('completed_at', 'is not', null)
-      .orderBy('completed_at', 'desc')
-      .limit(rowLimit(length)),
-  );
-  return async (context, deviceId) =>
-    (await select(context, { deviceId })).map((row) => presentRow(context, row));
-};
+const selectHistory = preparedByKey((context, length, { deviceId }) =>
+  orderRows(context)
+    .select('work_note')
+    .where('device_id', '=', deviceId)
+    .where('completed_at', 'is not', null)
+    .orderBy('completed_at', 'desc')
+    .limit(rowLimit(length)),
+);
+
+/** A device's latest completed orders, `length` of them at most. */
+export const deviceHistory = async (context, deviceId, length) =>
+  (await selectHistory(context, length, { deviceId })).map((row) => presentRow(context, row));

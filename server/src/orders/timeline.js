@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { prepared } from '../database/prepared.js';
 import { insert } from '../database/writes.js';
 
 /** `id` is the write's retry id, by which a phone sees that an order already holds that write. */
-export const recordEvent = (tx, orderId, kind, details = {}, id) =>
+export const recordEvent = (tx, orderId, kind, details = {}, id = randomUUID()) =>
   insert(tx, 'order_events', {
     id,
     order_id: orderId,
