@@ -62,6 +62,7 @@ const customers = async (context, entries) => {
     const storedId = findCustomer(customer);
     if (!storedId) newCustomers.push(customer);
     for (const device of customer.devices) {
+      if (ownerIds.has(device.id)) continue;
       if (storedId && findDevice({ id: device.id, key: storedId + device.key })) continue;
       if (storedId) grownCustomerIds.add(storedId);
       device.value.customer_id = storedId ?? customer.id;

@@ -104,6 +104,17 @@ test('a typed-in customer who gained devices by an import is recognised after an
   assertFields(await imported(manager, 'customers', CUSTOMERS), { created: 0, unchanged: 4 });
 });
 
+test('devices that earlier imports left with two customers are both recognised', async () => {
+  const { manager, addCustomer } = await newFirm();
+  const { id } = await addCustomer({ name: 'Sample Lettings', address: '9 High Street' });
+  const [headings, first, second] = CUSTOMERS.split('\n');
+  const importRows = (...rows) => imported(manager, 'customers', [headings, ...rows].join('\n'));
+  await importRows(first);
+  await manager.patch(`/customers/${id}`, { address: '9 High St' });
+  await importRows(second);
+  assertFields(await importRows(first, second), { created: 0, unchanged: 2 });
+});
+
 test('a long file that comes twice at once, after a part of it, is stored once', async () => {
   const { manager } = await newFirm();
   await imported(manager, 'stock', stockFile(300));
