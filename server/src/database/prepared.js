@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 /** Stands for a value while a query is built, and fetches the real one each time it runs. */
 class Slot {
   constructor(read) {
@@ -21,8 +23,7 @@ const compile = (build, { db, user }, values) => {
     .filter((name) => values[name] !== undefined)
     .map((name) => [name, new Slot((_, given) => given[name])]);
   const compiled = build(context, Object.fromEntries(slots)).compile();
-  if (!statementNames.has(compiled.sql))
-    statementNames.set(compiled.sql, `q${statementNames.size}`);
+  statementNames.set(compiled.sql, hash('sha1', compiled.sql));
   return compiled;
 };
 

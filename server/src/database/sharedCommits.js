@@ -14,7 +14,10 @@ const attempt = async (trx, { work, resolve, reject }) => {
     const result = await work(trx);
     return () => resolve(result);
   } catch (error) {
-    await trx.run(UNDO).catch(() => Promise.reject(error));
+    await trx.run(UNDO).catch((lost) => {
+      // All are lost, and must not hear of this one's refusal. But a full disk is the cause of both.
+      throw /no such savepoint/.test(lost.message) ? error : lost;
+    });
     return () => reject(error);
   }
 };

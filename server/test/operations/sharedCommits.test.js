@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
+import { databaseFailureCode } from '../../src/database/failures.js';
 import { migrate } from '../../src/database/index.js';
 import { inTurn } from '../../src/database/sharedCommits.js';
 import { POSTGRES, SQLITE, withDatabase } from '../support/stores.js';
@@ -60,3 +61,17 @@ for (const { name, skip, make } of [SQLITE, POSTGRES]) {
     assert.deepEqual(await noted(db), []);
   });
 }
+
+test('a lost connection gives no write another’s refusal', { skip: POSTGRES.skip }, async (t) =>
+  withDatabase(await POSTGRES.make(t), async (db) => {
+    await migrate(db);
+    const refusedAsConnectionEnds = async (trx) => {
+      await sql`select pg_terminate_backend(pg_backend_pid())`.execute(trx).catch(() => {});
+      throw new Error('refused');
+    };
+    const sound = inTurn(db, 'firm', noting('a')).catch(databaseFailureCode);
+    await assert.rejects(inTurn(db, 'firm', refusedAsConnectionEnds));
+    const outcome = await sound;
+    assert.equal(outcome === 'database_unavailable', (await noted(db)).length === 0);
+  }),
+);
