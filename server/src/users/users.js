@@ -46,6 +46,16 @@ const assertAnotherManager = (tx, id) =>
     .where('id', '!=', id)
     .executeTakeFirstOrThrow(() => new Problem('last_manager'));
 
+/** Orders show their assignee, so devices that hold one must get it again. */
+const resendOpenOrdersOf = (tx, id) =>
+  tx.db
+    .updateTable('orders')
+    .set({ revision: tx.company.revision })
+    .where('company_id', '=', tx.company.id)
+    .where('assignee_id', '=', id)
+    .where('closed_at', 'is', null)
+    .execute();
+
 export const changeUser = async (tx, id, changes) => {
   const before = await findVisible(tx, 'users', id);
   const after = { ...before, ...changes };
@@ -54,5 +64,6 @@ export const changeUser = async (tx, id, changes) => {
   // Sign-ins stay while someone is deactivated, so that their phone can be told why it is refused.
   if (after.active && !before.active) await endSessionsOf(tx.db, id);
   await update(tx, 'users', id, { ...changes, ...userSearchColumns(after) });
+  await resendOpenOrdersOf(tx, id);
   return getUser(tx, id);
 };

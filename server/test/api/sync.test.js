@@ -50,6 +50,15 @@ test('a completion resends the device’s other orders, and stays while watched'
   assertFields(await sync(done.id), { order_ids: [next.id, done.id], orders: [done.id] });
 });
 
+test('an open order is sent again when its assignee is deactivated', async () => {
+  const { manager, technician, startedOrder } = await newFirm();
+  const order = await startedOrder();
+  const sync = deviceOf(manager);
+  await sync(order.id);
+  await manager.patch(`/users/${technician.id}`, { active: false });
+  assertFields(await sync(order.id), { orders: [order.id] });
+});
+
 test('a device starts over when what it may see changes, or its cursor is unknown', async () => {
   const { manager, addPerson, addItem, startedOrder } = await newFirm();
   const [provider, item] = [await addPerson({ role: 'external' }), await addItem()];
