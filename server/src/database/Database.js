@@ -21,8 +21,8 @@ const driverOn = (loan) => ({
 const ENDED = { executeQuery: () => Promise.reject(new Error('The transaction has ended')) };
 
 /**
- * Kysely with transactions that lend out their connection. Kysely's own pass each query through
- * some twenty promises, which takes as long as SQLite does to run it.
+ * Kysely with transactions that lend out their connection, so that a prepared query goes straight
+ * to it. In Kysely's own, each query passes through several layers of promises first.
  */
 export class Database extends Kysely {
   #driver;
