@@ -51,10 +51,8 @@ const customers = async (context, entries) => {
   const findCustomer = (customer) =>
     customer.devices.map(({ id }) => ownerIds.get(id)).find(Boolean) ?? findByKey(customer);
   const storedIds = entries.map(findCustomer).filter(Boolean);
-  const findDevice = matcher(
-    await storedWith(context, 'devices', 'customer_id', storedIds),
-    (device) => device.customer_id + deviceKey(device),
-  );
+  const storedDevices = await storedWith(context, 'devices', 'customer_id', storedIds);
+  const storedKeys = new Set(storedDevices.map((device) => device.customer_id + deviceKey(device)));
   const newCustomers = [];
   const newDevices = [];
   const grownCustomerIds = new Set();
@@ -63,7 +61,7 @@ const customers = async (context, entries) => {
     if (!storedId) newCustomers.push(customer);
     for (const device of customer.devices) {
       if (ownerIds.has(device.id)) continue;
-      if (storedId && findDevice({ id: device.id, key: storedId + device.key })) continue;
+      if (storedId && storedKeys.has(storedId + device.key)) continue;
       if (storedId) grownCustomerIds.add(storedId);
       device.value.customer_id = storedId ?? customer.id;
       newDevices.push(device);
