@@ -26,3 +26,7 @@ export const importQuery = object({
   date_order: omissible(choice(READING_CHOICES.date_order)),
   encoding: omissible(choice(READING_CHOICES.encoding)),
 });
+
+/** A file that is not Unicode does not say its encoding, so unless one was `named`, it is a guess. */
+export const isEncodingAssumed = (encoding, named) =>
+  !named && Boolean(encoding) && !encoding.startsWith('utf');

@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { LIMITS } from '../../../domain/limits.js';
+import { isEncodingAssumed } from '../../../domain/schemas/imports.js';
 import { contextOf } from '../database/writes.js';
 import { describeError, importFile } from '../import/importFile.js';
 import { OperatorError } from '../operatorError.js';
@@ -53,7 +54,7 @@ export const importCsv = async (kind, file, options) => {
   if (report.ignored_columns.length > 0) {
     console.error(`These columns are not imported: ${report.ignored_columns.join(', ')}`);
   }
-  if (!encoding && report.encoding?.startsWith('windows')) {
+  if (isEncodingAssumed(report.encoding, encoding)) {
     console.error(
       `The file is not Unicode, so ${report.encoding} was assumed. If that gives wrong letters, name another with --encoding`,
     );

@@ -1,3 +1,4 @@
+import { isEncodingAssumed } from '../../../domain/schemas/imports.js';
 import { cellReader } from './cells.js';
 import { COLUMNS } from './columns.js';
 import { decode } from './decode.js';
@@ -23,7 +24,7 @@ const EMPTY = {
 const read = ({ kind, bytes, companyId, currency, timeZone, settings }, onProgress) => {
   const { text, encoding } = decode(Buffer.from(bytes), timeZone, settings.encoding);
   const { records, headingOf, ignored } = readTable(text, COLUMNS[kind]);
-  const isCodePageAssumed = !settings.encoding && !encoding.startsWith('utf');
+  const isCodePageAssumed = isEncodingAssumed(encoding, settings.encoding);
   const readCells = cellReader(records, { ...settings, currency, isCodePageAssumed });
   const { entries, add } = entryCollector(kind, companyId);
   const columns = Object.keys(headingOf);
